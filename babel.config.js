@@ -3,6 +3,6 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    'module:react-native-dotenv',
+    ['module:react-native-dotenv', { quiet: true }],
   ],
 };
