@@ -1,0 +1,52 @@
+import type { Pool, PoolClient } from 'pg';
+import { queryRow } from './queries.js';
+
+export interface TenantWrite {
+  client: PoolClient;
+  tenantId: string;
+  /** The `updated_at` of every row written. It is later than that of any earlier commit. */
+  writeTime: string;
+}
+
+/**
+ * Runs `callback` in a transaction that holds the tenant's row in `tenant_clocks`, the first lock
+ * that any write takes. A tenant's writes are therefore serial: what `callback` reads cannot change
+ * before it commits. `callback` must make no network call and must query only through `client`.
+ */
+export async function runTenantWrite<Result>(
+  pool: Pool,
+  tenantId: string,
+  callback: (write: TenantWrite) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const writeTime = await advanceTenantClock(client, tenantId);
+    const result = await callback({ client, tenantId, writeTime });
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+async function advanceTenantClock(client: PoolClient, tenantId: string): Promise<string> {
+  const { writeTime } = await queryRow<{ writeTime: string }>(
+    client,
+    `UPDATE tenant_clocks
+     SET write_time = greatest(write_time + interval '1 millisecond', clock_timestamp())
+     WHERE tenant_id = $1
+     RETURNING write_time AS "writeTime"`,
+    [tenantId],
+  );
+  return writeTime;
+}
+
+/** Returns when an action took place, by the server's clock, given how long it was queued. */
+export function getActionTime(write: TenantWrite, elapsedMs = 0): string {
+  return new Date(Date.parse(write.writeTime) - elapsedMs).toISOString();
+}

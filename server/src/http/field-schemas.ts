@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+const MAX_ELAPSED_MS = 100 * 365 * 24 * 60 * 60 * 1000;
+
+// The patterns below reach the app through openapi.json, which carries no regular expression flags.
+// eslint-disable-next-line no-control-regex -- matches a character that cleanText keeps
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u0000-\u001f\u007f-\u009f]/;
+// \d and \D never match the same character, so matching takes linear time.
+const PHONE_PATTERN = /^\D*(\d\D*){7,15}$/;
+
+/**
+ * Trims `text`, removes control characters other than white space, and replaces lone surrogates.
+ * They arrive invisibly in pasted text, and PostgreSQL rejects some of them.
+ */
+export function cleanText(text: string): string {
+  return text
+    .replace(/(?!\s)\p{Control}/gu, '')
+    .replace(/\p{Surrogate}/gu, '\uFFFD')
+    .trim();
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(cleanText).max(maxLength);
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1).regex(VISIBLE_CHARACTER_PATTERN);
+}
+
+/** Accepts what `schema` accepts, and null. Blank text parses to null. */
+export function createNullableSchema(schema: z.ZodType<string>): z.ZodType<string | null> {
+  return z.preprocess(
+    value => (typeof value === 'string' ? cleanText(value) || null : value),
+    schema.nullable(),
+  );
+}
+
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<{ items: Item[] }> {
+  return z.object({ items: z.array(itemSchema) });
+}
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+// PostgreSQL has no year 0.
+export const dateSchema = z.iso.date().refine(date => date >= '0001', 'Year must be at least 1');
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine(timestamp => timestamp >= '0001', 'Year must be at least 1');
+
+export const emailSchema = z.email().max(254);
+
+export const phoneSchema = createTextSchema(40).regex(PHONE_PATTERN, 'Expected 7 to 15 digits');
+
+export const elapsedMsSchema = z
+  .number()
+  .min(0)
+  .max(MAX_ELAPSED_MS)
+  .describe('Milliseconds between the action on the phone and this request');

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,dev,tests}/**/*.test.ts'],
+    globalSetup: 'tests/support/global-setup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each worker has a pool of 10 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 4,
+  },
+});
