@@ -1,0 +1,41 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Contact } from '../Api/generated';
+import { formatContactName, getDistinctCompany } from '../Formatting/names';
+import { palette } from '../theme';
+import { Avatar } from './Avatar';
+import { Chip, type ChipProps } from './Chip';
+import { RowCard } from './RowCard';
+
+const MEMBERSHIP_CHIPS: Record<Contact['membershipStatus'], ChipProps> = {
+  active: { label: 'Active', color: palette.success },
+  lapsed: { label: 'Lapsed', color: palette.error },
+  prospect: { label: 'Prospect', color: palette.accent },
+  none: { label: 'None', color: palette.mutedText },
+};
+
+export function MembershipChip({ status }: { status: Contact['membershipStatus'] }): ReactElement {
+  return <Chip {...MEMBERSHIP_CHIPS[status]} />;
+}
+
+interface ContactCardProps {
+  contact: Contact;
+  onPress?: (contact: Contact) => void;
+}
+
+export const ContactCard = memo(function ContactCard({
+  contact,
+  onPress,
+}: ContactCardProps): ReactElement {
+  const name = formatContactName(contact);
+
+  return (
+    <RowCard
+      title={name}
+      subtitle={getDistinctCompany(contact)}
+      leading={<Avatar name={name} />}
+      trailing={<MembershipChip status={contact.membershipStatus} />}
+      onPress={onPress && (() => onPress(contact))}
+    />
+  );
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { spacing } from '../theme';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** A screen's scrolling content, with the page margin and a gap between its children. */
+export function ScrollBody({ children, onRefresh, contentStyle }: ScrollBodyProps): ReactElement {
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, contentStyle]}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      refreshControl={refreshControl}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.page,
+  },
+});

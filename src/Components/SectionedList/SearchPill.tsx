@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, palette, radii, spacing, textPresets } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+const MAX_QUERY_LENGTH = 100;
+
+export interface SearchPillProps extends Pick<TextInputProps, 'onFocus' | 'onBlur' | 'autoFocus'> {
+  accessibleName: string;
+  placeholder: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchPill({ accessibleName, ...inputProps }: SearchPillProps): ReactElement {
+  return (
+    <View style={styles.pill}>
+      <Icon name="magnify" />
+      <TextInput
+        aria-label={accessibleName}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        keyboardAppearance="dark"
+        selectionColor={palette.accent}
+        placeholderTextColor={palette.mutedText}
+        style={styles.input}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          accessibleName="Clear search"
+          size={20}
+          color={palette.mutedText}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.page,
+    marginBottom: spacing.inset,
+    paddingLeft: spacing.page,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    borderRadius: radii.search,
+  },
+  input: {
+    ...textPresets.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.inset,
+    fontSize: 17,
+  },
+});

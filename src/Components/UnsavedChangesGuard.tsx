@@ -1,0 +1,45 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface DiscardSheetProps {
+  onDiscard: () => void;
+  onKeepEditing: () => void;
+}
+
+export function DiscardSheet({ onDiscard, onKeepEditing }: DiscardSheetProps): ReactElement {
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="What you entered hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={onDiscard}
+      onCancel={onKeepEditing}
+    />
+  );
+}
+
+/**
+ * Asks before the screen is removed by a button, a swipe or Android's back button. A form passes
+ * `isDirty && !isSubmitting`, so that its own navigation after a save goes through.
+ */
+export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <DiscardSheet
+      onDiscard={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onKeepEditing={() => setBlockedAction(null)}
+    />
+  );
+}
