@@ -7,7 +7,9 @@ CREATE TABLE invoices (
   -- imported_paid_cents plus the unposted transactions less their refunds, up to total_cents.
   paid_cents integer NOT NULL DEFAULT 0,
   -- The paid amount in the latest imported file.
-  imported_paid_cents integer NOT NULL DEFAULT 0,
+  imported_paid_cents integer NOT NULL DEFAULT 0 CHECK (imported_paid_cents >= 0),
+  -- Set while the invoice counts as paid because a complete imported file omits it.
+  closed_at timestamptz(3),
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'paid', 'void')),
   due_date date,
   updated_at timestamptz(3) NOT NULL,
