@@ -1,0 +1,54 @@
+/** These packages publish ES modules or Flow, which Jest can only run through Babel. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+const baseProject = {
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+const reactNativeProject = { ...baseProject, preset: '@react-native/jest-preset' };
+
+function createScreenProject(platform) {
+  return {
+    ...reactNativeProject,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.tsx'],
+    setupFiles: ['@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/screen-setup.ts'],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  // The first test of a file also pays for transforming React Native's lazily loaded modules.
+  testTimeout: 120_000,
+  projects: [
+    createScreenProject('ios'),
+    createScreenProject('android'),
+    {
+      ...reactNativeProject,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
+      displayName: 'native-projects',
+      testMatch: ['<rootDir>/tests/native-projects/**/*.test.ts'],
+    },
+    {
+      ...baseProject,
+      displayName: 'real-server',
+      testMatch: ['<rootDir>/tests/{contract,sync}/**/*.test.ts'],
+    },
+  ],
+};
