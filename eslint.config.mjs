@@ -16,11 +16,12 @@ const SOURCE_LAYERS = [
   ['State'],
   ['Sync'],
   ['Storage'],
+  ['route-params.ts'],
+  ['payment-route-params.ts'],
   ['Api'],
   ['Services'],
   ['Formatting'],
-  ['theme.ts', 'route-params.ts'],
-  ['payment-route-params.ts'],
+  ['theme.ts'],
 ].map(layer => layer.map(name => `src/${name}`));
 
 const layerZones = SOURCE_LAYERS.flatMap((layer, layerIndex) =>
