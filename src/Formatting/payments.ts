@@ -1,0 +1,37 @@
+interface PaymentDetails {
+  method: keyof typeof METHOD_LABELS;
+  cardBrand: string | null;
+  last4: string | null;
+  checkNumber: string | null;
+}
+
+export const METHOD_LABELS = {
+  tap: 'Tap on phone',
+  reader: 'Card reader',
+  cash: 'Cash',
+  check: 'Check',
+} as const;
+
+const CARD_BRAND_NAMES: Partial<Record<string, string>> = {
+  amex: 'American Express',
+  diners: 'Diners Club',
+  discover: 'Discover',
+  jcb: 'JCB',
+  mastercard: 'Mastercard',
+  unionpay: 'UnionPay',
+  visa: 'Visa',
+};
+
+/** Formats as `Visa •••• 4242`, `Check #1042` or `Cash`. */
+export function formatTender({ method, cardBrand, last4, checkNumber }: PaymentDetails): string {
+  if (method === 'cash' || method === 'check') {
+    return checkNumber ? `Check #${checkNumber.replace(/^#/, '')}` : METHOD_LABELS[method];
+  }
+  const brandName = CARD_BRAND_NAMES[cardBrand ?? ''] ?? 'Card';
+  return last4 ? `${brandName} •••• ${last4}` : brandName;
+}
+
+/** Formats a `fraction` from 0 to 1 as `82%`. */
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
