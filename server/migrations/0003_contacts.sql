@@ -14,7 +14,8 @@ CREATE TABLE contacts (
     CHECK (membership_status IN ('active', 'lapsed', 'prospect', 'none')),
   balance_cents bigint NOT NULL DEFAULT 0 CHECK (balance_cents >= 0),
   organization_contact_id uuid,
-  search_text text NOT NULL,
+  -- Normalized name, company, email and phone. It starts with the name, so it is also the sort key.
+  search_text text COLLATE "C" NOT NULL,
   -- The contact's id in the membership system.
   source_id text,
   -- Field values of the latest import: the common ancestor in the next import's three-way merge.
@@ -31,7 +32,7 @@ CREATE TABLE contacts (
 
 CREATE INDEX contacts_change_feed_index ON contacts (tenant_id, updated_at, id);
 CREATE INDEX contacts_search_text_index ON contacts USING gin (tenant_id, search_text gin_trgm_ops);
-CREATE INDEX contacts_name_index ON contacts (tenant_id, last_name, first_name, id) INCLUDE (search_text);
+CREATE INDEX contacts_name_index ON contacts (tenant_id, search_text, id);
 
 CREATE TABLE notes (
   tenant_id uuid NOT NULL,

@@ -35,6 +35,8 @@ CREATE TABLE registrations (
   email text,
   ticket_type_id uuid NOT NULL,
   qr_code text NOT NULL,
+  -- True when an import generated qr_code because its file had none.
+  is_code_generated boolean NOT NULL DEFAULT false,
   status text NOT NULL DEFAULT 'registered'
     CHECK (status IN ('registered', 'checked_in', 'cancelled', 'pending_payment')),
   -- Identifies one check-in, so that an undo cannot remove a colleague's check-in.

@@ -32,6 +32,7 @@ export const errorBodySchema = z
     code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
     message: z.string(),
     field: z.string().optional().describe('The first invalid field of a validation_failed error'),
+    retryAfterSeconds: z.int().optional().describe('When a rate_limited request may be retried'),
   })
   .meta({ id: 'ErrorBody' });
 

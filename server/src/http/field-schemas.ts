@@ -43,12 +43,13 @@ export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-// PostgreSQL has no year 0.
+// The refinements exclude ISO 8601 values that PostgreSQL rejects.
 export const dateSchema = z.iso.date().refine(date => date >= '0001', 'Year must be at least 1');
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(timestamp => timestamp >= '0001', 'Year must be at least 1');
+  .refine(timestamp => timestamp >= '0001', 'Year must be at least 1')
+  .refine(timestamp => !/[+-](1[6-9]|2\d):\d\d$/.test(timestamp), 'Offset must be under 16 hours');
 
 export const emailSchema = z.email().max(254);
 

@@ -74,3 +74,9 @@ export function upsertStaffUser(
     [staffUser.tenantId, staffUser.authSubject, staffUser.displayName, staffUser.email],
   );
 }
+
+/** Returns an SQL expression for the display name of the staff user that `table.column` references. */
+export function selectStaffName(table: string, column: string): string {
+  return `(SELECT display_name FROM staff_users
+    WHERE (staff_users.tenant_id, staff_users.id) = (${table}.tenant_id, ${table}.${column}))`;
+}
