@@ -8,6 +8,8 @@ CREATE TABLE invoices (
   paid_cents integer NOT NULL DEFAULT 0,
   -- The paid amount in the latest imported file.
   imported_paid_cents integer NOT NULL DEFAULT 0 CHECK (imported_paid_cents >= 0),
+  -- The rise in imported_paid_cents that does not yet cover the oldest unposted transaction.
+  unmatched_paid_cents integer NOT NULL DEFAULT 0,
   -- Set while the invoice counts as paid because a complete imported file omits it.
   closed_at timestamptz(3),
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'paid', 'void')),

@@ -56,8 +56,14 @@ export interface StripeSimulator {
   close(): Promise<void>;
 }
 
-/** Starts an in-memory stand-in for Stripe's API on loopback. Port 0 selects an ephemeral port. */
-export async function startStripeSimulator(requestedPort = 0): Promise<StripeSimulator> {
+/**
+ * Starts an in-memory stand-in for Stripe's API. Port 0 selects an ephemeral port. The returned
+ * address is always loopback; a `listenHost` of 0.0.0.0 also admits a phone on the local network.
+ */
+export async function startStripeSimulator(
+  requestedPort = 0,
+  listenHost = '127.0.0.1',
+): Promise<StripeSimulator> {
   const store = new IntentStore();
   const failures = new FailureQueue();
 
@@ -82,7 +88,7 @@ export async function startStripeSimulator(requestedPort = 0): Promise<StripeSim
   });
 
   const host = '127.0.0.1';
-  const server = app.listen(requestedPort, host);
+  const server = app.listen(requestedPort, listenHost);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
 

@@ -21,6 +21,7 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   receipt_not_sent: 502,
   processor_unavailable: 503,
+  processor_not_configured: 503,
   membership_system_unavailable: 503,
   database_unavailable: 503,
 } as const;

@@ -1,10 +1,4 @@
-import type { PoolClient } from 'pg';
-
-interface TenantWrite {
-  client: PoolClient;
-  tenantId: string;
-  writeTime: Date;
-}
+import type { TenantWrite } from '../database/tenant-write.js';
 
 /**
  * Derives every amount that depends on the invoices in `invoiceIds`: their `paid_cents` and

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from '../http/field-schemas.js';
+
+export const invoiceSchema = z
+  .object({
+    id: idSchema,
+    contactId: idSchema,
+    number: z.string(),
+    totalCents: z.int(),
+    paidCents: z.int(),
+    status: z.enum(['open', 'paid', 'void']),
+    dueDate: dateSchema.nullable(),
+  })
+  .meta({ id: 'Invoice' });
+
+export type Invoice = z.infer<typeof invoiceSchema>;

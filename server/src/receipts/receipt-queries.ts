@@ -1,0 +1,36 @@
+import { queryRow, type Queryable } from '../database/queries.js';
+
+export interface ChipFields {
+  applicationPreferredName: string | null;
+  dedicatedFileName: string | null;
+}
+
+export function getChipFields(
+  database: Queryable,
+  tenantId: string,
+  transactionId: string,
+): Promise<ChipFields> {
+  return queryRow(
+    database,
+    `SELECT application_preferred_name AS "applicationPreferredName",
+            dedicated_file_name AS "dedicatedFileName"
+     FROM transactions WHERE tenant_id = $1 AND id = $2`,
+    [tenantId, transactionId],
+  );
+}
+
+/**
+ * Takes no tenant lock: no decision or change feed reads this column, and a lock timeout during an
+ * import would report a delivered receipt as not sent.
+ */
+export async function updateReceiptEmail(
+  database: Queryable,
+  tenantId: string,
+  transactionId: string,
+  email: string,
+): Promise<void> {
+  await database.query(
+    'UPDATE transactions SET receipt_email = $3 WHERE tenant_id = $1 AND id = $2',
+    [tenantId, transactionId, email],
+  );
+}
