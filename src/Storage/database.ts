@@ -1,0 +1,63 @@
+import type { SqlDatabase, Sqlite } from '../Services/sqlite';
+import { MIGRATIONS } from './migrations';
+import { RECORD_TABLES } from './cached-records';
+
+/** The tables whose changes are reported to the screens. */
+export const OBSERVED_TABLES = [
+  ...RECORD_TABLES,
+  'recent_contacts',
+  'pending_actions',
+  'notices',
+] as const;
+
+export type ObservedTable = (typeof OBSERVED_TABLES)[number];
+
+/** Every table except `pending_actions` and `unfinished_payments`, which hold the user's work. */
+const TABLES_CLEARED_AT_SIGN_OUT = [
+  ...RECORD_TABLES,
+  'profile',
+  'contact_words',
+  'recent_contacts',
+  'downloads',
+  'notices',
+  'remembered_reader',
+];
+
+/** Applies each version in `migrations` that the database lacks, in a transaction of its own. */
+export async function migrateDatabase(
+  database: SqlDatabase,
+  migrations: string[][],
+): Promise<void> {
+  const [row] = await database.execute<{ user_version: number }>('PRAGMA user_version');
+  const currentVersion = row?.user_version ?? 0;
+  for (const [index, statements] of migrations.slice(currentVersion).entries()) {
+    await database.runTransaction(async transaction => {
+      for (const statement of statements) {
+        await transaction.execute(statement);
+      }
+      await transaction.execute(`PRAGMA user_version = ${currentVersion + index + 1}`);
+    });
+  }
+}
+
+/** Each staff user has a separate file, so that no record or action can cross accounts. */
+export async function openUserDatabase(sqlite: Sqlite, staffUserId: string): Promise<SqlDatabase> {
+  const database = await sqlite.openDatabase(`lapel-${staffUserId}.sqlite`);
+  try {
+    await migrateDatabase(database, MIGRATIONS);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}
+
+export async function clearCache(database: SqlDatabase): Promise<void> {
+  await database.runTransaction(async transaction => {
+    for (const table of TABLES_CLEARED_AT_SIGN_OUT) {
+      await transaction.execute(`DELETE FROM ${table}`);
+    }
+  });
+  // Deleted rows stay readable in the file's free pages until it is rebuilt.
+  await database.execute('VACUUM');
+}

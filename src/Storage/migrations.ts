@@ -1,0 +1,108 @@
+/**
+ * The statements of each schema version; `PRAGMA user_version` counts the versions applied. Append
+ * a version to change the schema, and never edit a released one.
+ *
+ * A `record` column holds the whole record as JSON. Generated columns expose the fields that SQL needs.
+ */
+export const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE profile (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE contacts (
+      id TEXT PRIMARY KEY,
+      search_text TEXT NOT NULL AS (record ->> 'searchText') STORED,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX contacts_search_index ON contacts (search_text, id)',
+    'CREATE TABLE contact_words (word TEXT PRIMARY KEY) WITHOUT ROWID',
+    `CREATE TABLE recent_contacts (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      contact_id TEXT NOT NULL UNIQUE
+    )`,
+
+    `CREATE TABLE notes (
+      id TEXT PRIMARY KEY,
+      contact_id TEXT NOT NULL AS (record ->> 'contactId') STORED,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX notes_contact_index ON notes (contact_id)',
+
+    `CREATE TABLE tasks (
+      id TEXT PRIMARY KEY,
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE invoices (
+      id TEXT PRIMARY KEY,
+      contact_id TEXT NOT NULL AS (record ->> 'contactId') STORED,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX invoices_contact_index ON invoices (contact_id)',
+
+    `CREATE TABLE transactions (
+      id TEXT PRIMARY KEY,
+      contact_id TEXT AS (record ->> 'contactId') STORED,
+      created_at TEXT NOT NULL AS (record ->> 'createdAt') STORED,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX transactions_contact_index ON transactions (contact_id)',
+    'CREATE INDEX transactions_time_index ON transactions (created_at)',
+
+    `CREATE TABLE events (
+      id TEXT PRIMARY KEY,
+      starts_at TEXT NOT NULL AS (record ->> 'startsAt') STORED,
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE registrations (
+      id TEXT PRIMARY KEY,
+      event_id TEXT NOT NULL AS (record ->> 'eventId') STORED,
+      qr_code TEXT NOT NULL AS (record ->> 'qrCode') STORED,
+      status TEXT NOT NULL AS (record ->> 'status') STORED,
+      search_text TEXT NOT NULL AS (record ->> 'searchText') STORED,
+      record TEXT NOT NULL
+    )`,
+    'CREATE INDEX registrations_code_index ON registrations (event_id, qr_code)',
+    'CREATE INDEX registrations_status_index ON registrations (event_id, status)',
+    'CREATE INDEX registrations_search_index ON registrations (event_id, search_text, id)',
+
+    `CREATE TABLE raffle_draws (
+      id TEXT PRIMARY KEY,
+      event_id TEXT NOT NULL AS (record ->> 'eventId') STORED,
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE downloads (
+      name TEXT PRIMARY KEY,
+      cursor TEXT,
+      completed_at TEXT
+    )`,
+
+    `CREATE TABLE pending_actions (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      kind TEXT NOT NULL AS (record ->> 'kind') STORED,
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE notices (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      record TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE unfinished_payments (
+      id TEXT PRIMARY KEY,
+      data TEXT NOT NULL
+    )`,
+
+    `CREATE TABLE remembered_reader (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      serial_number TEXT NOT NULL,
+      model_name TEXT NOT NULL
+    )`,
+  ],
+];

@@ -1,0 +1,70 @@
+// These rules mirror server/src/contacts/search-text.ts; tests/sync checks that the two agree.
+
+import type { Contact, Registration } from '../Api/generated';
+
+const MAX_SEARCH_TEXT_LENGTH = 800;
+
+const APOSTROPHES = /['‘’ʻʼ`´]/g;
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const DASHES = /[\u2010-\u2015]/g;
+const SEPARATORS_BETWEEN_DIGITS = /(\d)[\s().-]+(?=\d)/g;
+const PHONE_NUMBER = /^[+(]*\d[\d().-]*$/;
+
+/** Replacements for the letters that NFKD leaves whole. */
+const BASE_LETTERS = new Map([
+  ['æ', 'ae'],
+  ['đ', 'd'],
+  ['ı', 'i'],
+  ['ł', 'l'],
+  ['ø', 'o'],
+  ['œ', 'oe'],
+  ['ß', 'ss'],
+  ['ς', 'σ'],
+]);
+
+export function normalizeText(text: string): string {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .replace(COMBINING_ACCENTS, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^ -~]/g, character => BASE_LETTERS.get(character) ?? character)
+    .replace(DASHES, '-')
+    .replace(SEPARATORS_BETWEEN_DIGITS, '$1');
+}
+
+function getNationalDigits(phone: string): string {
+  const digits = phone.replace(/^\(?\+1/, '').replace(/\D/g, '');
+  return digits.replace(/^1(?=\d{10})/, '');
+}
+
+/** A tab sorts before every printable character, so the result also sorts by its first field. */
+function joinFields(fields: string[]): string {
+  return fields.filter(Boolean).join('\t').slice(0, MAX_SEARCH_TEXT_LENGTH);
+}
+
+/** Computes `Contact.searchText` for field values that the server has not seen yet. */
+export function buildContactSearchText(
+  contact: Pick<Contact, 'firstName' | 'lastName' | 'company' | 'email' | 'phone'>,
+): string {
+  const { firstName, lastName, company, email, phone } = contact;
+  return joinFields([
+    ...[lastName, firstName, company ?? '', email ?? ''].map(normalizeText),
+    getNationalDigits(phone ?? ''),
+  ]);
+}
+
+export function buildRegistrationSearchText(
+  registration: Pick<Registration, 'name' | 'company'>,
+): string {
+  return joinFields([registration.name, registration.company ?? ''].map(normalizeText));
+}
+
+/** A record matches `query` if every returned word is a substring of its search text. */
+export function splitSearchWords(query: string): string[] {
+  return normalizeText(query)
+    .split(/\s+/)
+    .map(word => (PHONE_NUMBER.test(word) ? getNationalDigits(word) : word))
+    .filter(Boolean);
+}
