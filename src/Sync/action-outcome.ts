@@ -1,0 +1,97 @@
+import type { ApiClient } from '../Api/client';
+import { classifyFailure, type Failure, isTransientFailure } from '../Api/failure';
+import type { Contact } from '../Api/generated';
+import { zCheckInConflict, zEditConflict } from '../Api/generated/zod.gen';
+import type { SqlExecutor } from '../Services/sqlite';
+import type { ObservedTable } from '../Storage/database';
+import { type CheckInRefusal, insertNotice } from '../Storage/notices';
+import type { FieldConflict, PendingAction } from '../Storage/pending-action';
+import { deletePendingAction, updatePendingAction } from '../Storage/pending-actions';
+import { type RecordsByTable, saveRecords } from '../Storage/save-records';
+import { sendActionRequest } from './action-requests';
+import { findConflicts } from './edit-conflicts';
+
+export type ActionOutcome =
+  | { status: 'applied'; records: RecordsByTable }
+  | ({ status: 'refused' } & CheckInRefusal)
+  | { status: 'conflict'; contact: Contact; conflicts: FieldConflict[] }
+  | { status: 'failed'; failure: Failure };
+
+function interpretFailure(action: PendingAction, failure: Failure): ActionOutcome {
+  if (failure.kind !== 'response') {
+    return { status: 'failed', failure };
+  }
+  // Only this action knows the id, so an earlier replay succeeded and its idempotency key expired.
+  if (failure.code === 'duplicate_id') {
+    return { status: 'applied', records: {} };
+  }
+  const refusal = zCheckInConflict.safeParse(failure.body).data;
+  if (action.kind === 'checkIn' && refusal !== undefined) {
+    return { status: 'refused', code: refusal.code, registration: refusal.registration };
+  }
+  const contact = zEditConflict.safeParse(failure.body).data?.contact;
+  if (action.kind === 'contactEdit' && contact !== undefined) {
+    return { status: 'conflict', contact, conflicts: findConflicts(action.payload, contact) };
+  }
+  return { status: 'failed', failure };
+}
+
+/** Sends `action`. An edit with a stale version but no conflicting field is resent at once. */
+export async function sendAction(client: ApiClient, action: PendingAction): Promise<ActionOutcome> {
+  try {
+    return { status: 'applied', records: await sendActionRequest(client, action) };
+  } catch (error) {
+    const outcome = interpretFailure(action, classifyFailure(error));
+    if (
+      action.kind === 'contactEdit' &&
+      outcome.status === 'conflict' &&
+      outcome.conflicts.length === 0
+    ) {
+      const payload = { ...action.payload, updatedAt: outcome.contact.updatedAt };
+      return sendAction(client, { ...action, payload });
+    }
+    return outcome;
+  }
+}
+
+export function getTransientFailure(outcome: ActionOutcome): Failure | null {
+  return outcome.status === 'failed' && isTransientFailure(outcome.failure)
+    ? outcome.failure
+    : null;
+}
+
+/**
+ * Updates or deletes `action` and caches the response's record. A refusal becomes a notice unless
+ * `isAwaited`, in which case the user sees it as the scan's result. Returns the changed tables.
+ */
+export async function saveOutcome(
+  transaction: SqlExecutor,
+  action: PendingAction,
+  outcome: ActionOutcome,
+  isAwaited: boolean,
+): Promise<ObservedTable[]> {
+  switch (outcome.status) {
+    case 'applied':
+      await deletePendingAction(transaction, action.id);
+      return saveRecords(transaction, outcome.records);
+    case 'refused': {
+      const { id, createdAt } = action;
+      const { code, registration } = outcome;
+      await deletePendingAction(transaction, id);
+      if (!isAwaited) {
+        await insertNotice(transaction, { id, createdAt, code, registration });
+      }
+      return ['notices', ...(await saveRecords(transaction, { registrations: [registration] }))];
+    }
+    case 'conflict':
+      await updatePendingAction(transaction, { ...action, conflicts: outcome.conflicts });
+      return saveRecords(transaction, { contacts: [outcome.contact] });
+    case 'failed':
+      await updatePendingAction(transaction, {
+        ...action,
+        attempts: action.attempts + 1,
+        lastFailure: outcome.failure,
+      });
+      return [];
+  }
+}
