@@ -1,0 +1,116 @@
+import { cleanText } from '../Formatting/text';
+import { type ContactRecord, readContactRecord } from '../Storage/contact-record';
+import {
+  CONTACT_PAGE_SIZE,
+  type ContactCursor,
+  findCloseMatches,
+  findContactByEmail,
+  FIRST_PAGE_CURSOR,
+  searchCachedContacts,
+} from '../Storage/contact-search';
+import { type LocalContact, readContact } from '../Storage/contacts';
+import { completeDownload } from '../Storage/downloads';
+import type { ContactFields } from '../Storage/pending-action';
+import { listRecentContacts, saveContactView } from '../Storage/recent-contacts';
+import { buildContactCreate, buildContactEdit, buildNote } from '../Sync/action-builders';
+import { updateCache } from '../Sync/cache-updates';
+import { cacheApi, withSession } from './base-apis';
+
+interface ContactEdit {
+  /** The contact as it was when editing began. */
+  original: LocalContact;
+  values: Partial<ContactFields>;
+}
+
+interface DuplicateLookup {
+  email: string;
+  excludedContactId?: string;
+}
+
+function getNextCursor(page: LocalContact[]): ContactCursor | undefined {
+  const lastContact = page[CONTACT_PAGE_SIZE - 1];
+  return lastContact && { searchText: lastContact.searchText, id: lastContact.id };
+}
+
+export const contactApi = cacheApi.injectEndpoints({
+  endpoints: build => ({
+    searchContacts: build.infiniteQuery<LocalContact[], string, ContactCursor>({
+      infiniteQueryOptions: {
+        initialPageParam: FIRST_PAGE_CURSOR,
+        getNextPageParam: getNextCursor,
+      },
+      queryFn: withSession(({ database }, { queryArg, pageParam }) =>
+        searchCachedContacts(database, queryArg, pageParam),
+      ),
+      providesTags: ['contacts'],
+    }),
+    getCloseMatches: build.query<LocalContact[], string>({
+      queryFn: withSession(({ database }, query) => findCloseMatches(database, query)),
+      providesTags: ['contacts'],
+    }),
+    getContact: build.query<LocalContact | null, string>({
+      queryFn: withSession(({ database }, contactId) => readContact(database, contactId)),
+      providesTags: ['contacts'],
+    }),
+    getContactRecord: build.query<ContactRecord | null, string>({
+      queryFn: withSession(({ database, staffUser }, contactId) =>
+        readContactRecord(database, contactId, staffUser),
+      ),
+      providesTags: ['contacts', 'invoices', 'notes', 'transactions', 'tasks'],
+    }),
+    getRecentContacts: build.query<LocalContact[], void>({
+      queryFn: withSession(({ database }) => listRecentContacts(database)),
+      providesTags: ['contacts', 'recent_contacts'],
+    }),
+    findDuplicateContact: build.query<LocalContact | null, DuplicateLookup>({
+      queryFn: withSession(({ database }, { email, excludedContactId }) =>
+        findContactByEmail(database, cleanText(email), excludedContactId),
+      ),
+      providesTags: ['contacts'],
+    }),
+    recordContactView: build.mutation<void, string>({
+      queryFn: withSession((session, contactId) =>
+        updateCache(session, async transaction => {
+          await saveContactView(transaction, contactId);
+          return ['recent_contacts'];
+        }),
+      ),
+    }),
+    createContact: build.mutation<string, ContactFields>({
+      queryFn: withSession(async ({ database, queue }, fields) => {
+        const action = buildContactCreate(fields);
+        const { contactId } = action.payload;
+        // A new contact has no history to download.
+        await completeDownload(database, `contacts/${contactId}`);
+        await queue.enqueue(action);
+        return contactId;
+      }),
+    }),
+    editContact: build.mutation<void, ContactEdit>({
+      queryFn: withSession(async ({ queue }, { original, values }) => {
+        const action = buildContactEdit(original, values);
+        if (action !== null) {
+          await queue.enqueue(action);
+        }
+      }),
+    }),
+    addNote: build.mutation<void, { contactId: string; body: string }>({
+      queryFn: withSession(({ queue }, { contactId, body }) =>
+        queue.enqueue(buildNote(contactId, body)),
+      ),
+    }),
+  }),
+});
+
+export const {
+  useSearchContactsInfiniteQuery,
+  useGetCloseMatchesQuery,
+  useGetContactQuery,
+  useGetContactRecordQuery,
+  useGetRecentContactsQuery,
+  useLazyFindDuplicateContactQuery,
+  useRecordContactViewMutation,
+  useCreateContactMutation,
+  useEditContactMutation,
+  useAddNoteMutation,
+} = contactApi;

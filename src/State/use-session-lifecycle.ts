@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppDispatch } from './hooks';
+import { closeSession, requestSync, restoreSession } from './session-thunks';
+
+/** Restores the session at launch, syncs on each return to the foreground, and closes on unmount. */
+export function useSessionLifecycle(): void {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    void dispatch(restoreSession());
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        dispatch(requestSync());
+      }
+    });
+    return () => {
+      subscription.remove();
+      void dispatch(closeSession());
+    };
+  }, [dispatch]);
+}
