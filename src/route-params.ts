@@ -16,7 +16,8 @@ export type TabStackParams = {
   ContactForm: { contactId?: string; searchQuery?: string };
   /** Edits `taskId`, or creates a task linked to `contactId`. */
   TaskForm: { taskId?: string; contactId?: string };
-  CheckIn: { eventId: string };
+  /** `walkUpId` is a registration that was just checked in, whose result the screen shows. */
+  CheckIn: { eventId: string; walkUpId?: string };
   WalkUp: { eventId: string; name?: string };
   Sync: undefined;
 };
