@@ -1,6 +1,6 @@
 import type { SqlDatabase, Sqlite } from '../Services/sqlite';
-import { MIGRATIONS } from './migrations';
 import { RECORD_TABLES } from './cached-records';
+import { MIGRATIONS } from './migrations';
 
 /** The tables whose changes are reported to the screens. */
 export const OBSERVED_TABLES = [
@@ -17,6 +17,7 @@ const TABLES_CLEARED_AT_SIGN_OUT = [
   ...RECORD_TABLES,
   'profile',
   'contact_words',
+  'registration_counts',
   'recent_contacts',
   'downloads',
   'notices',

@@ -1,3 +1,11 @@
+const INCREMENT_REGISTRATION_COUNT = `
+  INSERT INTO registration_counts (event_id, status, row_count) VALUES (new.event_id, new.status, 1)
+  ON CONFLICT DO UPDATE SET row_count = row_count + 1;`;
+
+const DECREMENT_REGISTRATION_COUNT = `
+  UPDATE registration_counts SET row_count = row_count - 1
+  WHERE event_id = old.event_id AND status = old.status;`;
+
 /**
  * The statements of each schema version; `PRAGMA user_version` counts the versions applied. Append
  * a version to change the schema, and never edit a released one.
@@ -68,6 +76,20 @@ export const MIGRATIONS: string[][] = [
     'CREATE INDEX registrations_code_index ON registrations (event_id, qr_code)',
     'CREATE INDEX registrations_status_index ON registrations (event_id, status)',
     'CREATE INDEX registrations_search_index ON registrations (event_id, search_text, id)',
+
+    // Triggers maintain the counts, so that reading them takes the same time for any event size.
+    `CREATE TABLE registration_counts (
+      event_id TEXT NOT NULL,
+      status TEXT NOT NULL,
+      row_count INTEGER NOT NULL,
+      PRIMARY KEY (event_id, status)
+    ) WITHOUT ROWID`,
+    `CREATE TRIGGER registrations_insert AFTER INSERT ON registrations
+     BEGIN ${INCREMENT_REGISTRATION_COUNT} END`,
+    `CREATE TRIGGER registrations_update AFTER UPDATE ON registrations
+     BEGIN ${DECREMENT_REGISTRATION_COUNT} ${INCREMENT_REGISTRATION_COUNT} END`,
+    `CREATE TRIGGER registrations_delete AFTER DELETE ON registrations
+     BEGIN ${DECREMENT_REGISTRATION_COUNT} END`,
 
     `CREATE TABLE raffle_draws (
       id TEXT PRIMARY KEY,
