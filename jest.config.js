@@ -38,7 +38,7 @@ module.exports = {
     {
       ...reactNativeProject,
       displayName: 'logic',
-      testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,scripts,tests/payments}/**/*.test.ts'],
     },
     {
       ...baseProject,
@@ -46,9 +46,11 @@ module.exports = {
       testMatch: ['<rootDir>/tests/native-projects/**/*.test.ts'],
     },
     {
-      ...baseProject,
+      ...reactNativeProject,
       displayName: 'real-server',
       testMatch: ['<rootDir>/tests/{contract,sync}/**/*.test.ts'],
+      globalSetup: '<rootDir>/tests/support/real-server-setup.ts',
+      globalTeardown: '<rootDir>/tests/support/real-server-teardown.ts',
     },
   ],
 };

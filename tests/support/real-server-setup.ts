@@ -1,0 +1,1 @@
+export { startRealServer as default } from './real-server';

@@ -1,0 +1,1 @@
+export { stopRealServer as default } from './real-server';
