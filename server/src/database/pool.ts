@@ -18,9 +18,10 @@ function createTypeParsers(): pg.TypeOverrides {
  * writes that wait for one tenant's import from occupying every connection.
  */
 export const REQUEST_TIMEOUTS: pg.PoolConfig = {
+  connectionTimeoutMillis: 5_000,
   lock_timeout: 2_000,
-  statement_timeout: 8_000,
-  query_timeout: 9_000,
+  statement_timeout: 6_000,
+  query_timeout: 7_000,
   idle_in_transaction_session_timeout: 10_000,
 };
 
@@ -28,7 +29,7 @@ export const REQUEST_TIMEOUTS: pg.PoolConfig = {
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 5_000,
+    connectionTimeoutMillis: 30_000,
     types: createTypeParsers(),
     ...options,
   });
