@@ -3,8 +3,9 @@ import { z } from 'zod';
 const MAX_ELAPSED_MS = 100 * 365 * 24 * 60 * 60 * 1000;
 
 // The patterns below reach the app through openapi.json, which carries no regular expression flags.
+// They use \x escapes because the app's generator turns a \u escape into the raw character.
 // eslint-disable-next-line no-control-regex -- matches a character that cleanText keeps
-const VISIBLE_CHARACTER_PATTERN = /[^\s\u0000-\u001f\u007f-\u009f]/;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\x00-\x1f\x7f-\x9f]/;
 // \d and \D never match the same character, so matching takes linear time.
 const PHONE_PATTERN = /^\D*(\d\D*){7,15}$/;
 
