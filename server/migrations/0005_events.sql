@@ -44,6 +44,8 @@ CREATE TABLE registrations (
   checked_in_at timestamptz(3),
   checked_in_by uuid,
   walk_up boolean NOT NULL DEFAULT false,
+  -- Set by `tickets send` before it sends, so that no ticket is sent twice.
+  ticket_sent_at timestamptz(3),
   updated_at timestamptz(3) NOT NULL,
   PRIMARY KEY (tenant_id, id),
   UNIQUE (tenant_id, event_id, qr_code),
