@@ -2,9 +2,7 @@ import type { Registration, StaffUser } from '../Api/generated';
 import type { SqlExecutor, SqlValue } from '../Services/sqlite';
 import { selectRecords } from './cached-records';
 import type { PendingAction } from './pending-action';
-import { buildRegistrationSearchText, splitSearchWords } from './search-text';
-
-export const ATTENDEE_PAGE_SIZE = 50;
+import { buildRegistrationSearchText } from './search-text';
 
 /** A registration with the pending actions applied. */
 export interface Attendee extends Omit<Registration, 'qrCode' | 'updatedAt'> {
@@ -12,9 +10,6 @@ export interface Attendee extends Omit<Registration, 'qrCode' | 'updatedAt'> {
   /** True while an action on this registration waits for the server. */
   isPending?: boolean;
 }
-
-/** The sort key of the last attendee on the previous page. */
-export type AttendeeCursor = Pick<Attendee, 'searchText' | 'id'>;
 
 /** A database and its owner, who is the author of its pending check-ins. */
 export interface UserCache {
@@ -165,70 +160,13 @@ export async function listPendingAttendees(
   return [...attendeesById.values()];
 }
 
-/**
- * Runs `sql` over `attendees (id, status, search_text, record)`: the event's cached registrations,
- * with those that have pending actions replaced.
- */
-export async function queryAttendees<Row>(
-  cache: UserCache,
-  eventId: string,
-  sql: string,
-  parameters: SqlValue[],
-): Promise<Row[]> {
-  const pendingJson = JSON.stringify(await listPendingAttendees(cache, [eventId]));
-  // The casts give both arms one column affinity, which lets SQLite page through the index.
-  return cache.database.execute<Row>(
-    `WITH attendees AS (
-       SELECT id, status, search_text, record FROM registrations
-       WHERE event_id = ? AND id NOT IN (SELECT value ->> 'id' FROM json_each(?))
-       UNION ALL
-       SELECT CAST(value ->> 'id' AS TEXT), CAST(value ->> 'status' AS TEXT),
-              CAST(value ->> 'searchText' AS TEXT), CAST(value AS TEXT)
-       FROM json_each(?)
-     ) ${sql}`,
-    [eventId, pendingJson, pendingJson, ...parameters],
+export async function hasCachedPayment(
+  executor: SqlExecutor,
+  registrationId: string,
+): Promise<boolean> {
+  const rows = await executor.execute<{ id: string }>(
+    "SELECT id FROM transactions WHERE record ->> 'registrationId' = ? LIMIT 1",
+    [registrationId],
   );
-}
-
-async function selectAttendees(
-  cache: UserCache,
-  eventId: string,
-  clauses: string,
-  parameters: SqlValue[],
-): Promise<Attendee[]> {
-  const sql = `SELECT search_text, id, record FROM attendees ${clauses}`;
-  const rows = await queryAttendees<{ record: string }>(cache, eventId, sql, parameters);
-  return rows.map(row => JSON.parse(row.record) as Attendee);
-}
-
-/** Returns one page, by name, of the attendees whose name or company matches `query`. */
-export function searchAttendees(
-  cache: UserCache,
-  eventId: string,
-  query: string,
-  cursor: AttendeeCursor,
-): Promise<Attendee[]> {
-  const words = splitSearchWords(query);
-  return selectAttendees(
-    cache,
-    eventId,
-    `WHERE (search_text, id) > (?, ?) ${'AND instr(search_text, ?) '.repeat(words.length)}
-     ORDER BY search_text, id LIMIT ${ATTENDEE_PAGE_SIZE}`,
-    [cursor.searchText, cursor.id, ...words],
-  );
-}
-
-/** Returns a registration of `contactId` for the event that is not cancelled. */
-export async function findAttendeeByContact(
-  cache: UserCache,
-  eventId: string,
-  contactId: string,
-): Promise<Attendee | null> {
-  const [attendee] = await selectAttendees(
-    cache,
-    eventId,
-    `WHERE status <> 'cancelled' AND record ->> 'contactId' = ? LIMIT 1`,
-    [contactId],
-  );
-  return attendee ?? null;
+  return rows.length > 0;
 }

@@ -1,0 +1,142 @@
+import { getDownloadState } from '../../Storage/downloads';
+import { listMembershipAlerts, type MembershipAlert } from '../../Storage/membership-alerts';
+import {
+  type Attendee,
+  findAttendeeByCode,
+  hasCachedPayment,
+  readAttendee,
+} from '../../Storage/registrations';
+import { buildCheckIn, buildCheckInUndo } from '../action-builders';
+import { downloadRegistrations } from '../event-downloads';
+import type { EventSession } from './event-session';
+
+/** How long a result waits for the server, over all of its requests, before the cache decides. */
+export const DECISION_TIMEOUT_MS = 1000;
+
+export type ResultAttendee = Omit<Attendee, 'searchText'>;
+
+export interface AttendeeResult {
+  /** For `refused`, `attendee.status` is the reason. */
+  kind: 'admitted' | 'refused' | 'undone';
+  attendee: ResultAttendee;
+  alerts: MembershipAlert[];
+}
+
+export interface UnknownCodeResult {
+  kind: 'unknownCode';
+  /** True if the registrations could not be refreshed for this scan. */
+  isListStale: boolean;
+  /** Null if the first download has not completed. */
+  listUpdatedAt: string | null;
+}
+
+export type CheckInResult = AttendeeResult | UnknownCodeResult;
+
+export interface Scan {
+  eventId: string;
+  code: string;
+}
+
+async function getAttendee(session: EventSession, registrationId: string): Promise<Attendee> {
+  const attendee = await readAttendee(session, registrationId);
+  if (attendee === null) {
+    throw new Error(`Registration ${registrationId} is not in the cache`);
+  }
+  return attendee;
+}
+
+/** Resolves to whether the download completed within `DECISION_TIMEOUT_MS`. */
+async function refreshRegistrations(session: EventSession, eventId: string): Promise<boolean> {
+  const download = downloadRegistrations(session, eventId).then(() => true);
+  return (await session.reachability.waitForResponse(download, DECISION_TIMEOUT_MS)) ?? false;
+}
+
+async function buildAdmission(
+  { database }: EventSession,
+  attendee: ResultAttendee,
+): Promise<AttendeeResult> {
+  const { contactId } = attendee;
+  const alerts = contactId === null ? [] : await listMembershipAlerts(database, contactId);
+  return { kind: 'admitted', attendee, alerts };
+}
+
+function buildRefusal(attendee: ResultAttendee): AttendeeResult {
+  return { kind: 'refused', attendee, alerts: [] };
+}
+
+/** Stores an admission before waiting, so that it survives a lost response or a killed app. */
+async function decideCheckIn(
+  session: EventSession,
+  attendee: Attendee,
+  timeoutMs: number,
+): Promise<AttendeeResult> {
+  if (attendee.status !== 'registered') {
+    return buildRefusal(attendee);
+  }
+  const action = buildCheckIn(attendee);
+  const outcome = await session.queue.enqueueAndWait(action, timeoutMs);
+  if (outcome?.status === 'refused') {
+    return buildRefusal(outcome.registration);
+  }
+  const { checkInId } = action.payload;
+  return buildAdmission(session, { ...attendee, status: 'checked_in', checkInId });
+}
+
+export async function checkInById(
+  session: EventSession,
+  registrationId: string,
+): Promise<AttendeeResult> {
+  return decideCheckIn(session, await getAttendee(session, registrationId), DECISION_TIMEOUT_MS);
+}
+
+export async function checkInByCode(
+  session: EventSession,
+  { eventId, code }: Scan,
+): Promise<CheckInResult> {
+  const deadline = performance.now() + DECISION_TIMEOUT_MS;
+  // Imports trim each code, and some QR generators append a line break.
+  const qrCode = code.trim();
+  let attendee = await findAttendeeByCode(session, eventId, qrCode);
+  if (attendee === null) {
+    const isRefreshed = await refreshRegistrations(session, eventId);
+    attendee = await findAttendeeByCode(session, eventId, qrCode);
+    if (attendee === null) {
+      const { completedAt } = await getDownloadState(session.database, `registrations/${eventId}`);
+      return { kind: 'unknownCode', isListStale: !isRefreshed, listUpdatedAt: completedAt };
+    }
+  }
+  return decideCheckIn(session, attendee, Math.max(0, deadline - performance.now()));
+}
+
+/** Undoes `attendee.checkInId` only, so that a colleague's check-in of the same ticket stands. */
+export async function undoCheckIn(
+  session: EventSession,
+  attendee: ResultAttendee,
+): Promise<AttendeeResult> {
+  if (attendee.checkInId === null) {
+    throw new Error(`Registration ${attendee.id} has no checkInId to undo`);
+  }
+  await session.queue.enqueue(buildCheckInUndo(attendee, attendee.checkInId));
+  const updatedAttendee = await getAttendee(session, attendee.id);
+  return updatedAttendee.status === 'registered'
+    ? { kind: 'undone', attendee: updatedAttendee, alerts: [] }
+    : buildRefusal(updatedAttendee);
+}
+
+/** Returns the result of a walk-up that was just registered, paid for or left unpaid. */
+export async function getWalkUpResult(
+  session: EventSession,
+  registrationId: string,
+): Promise<AttendeeResult> {
+  let attendee = await getAttendee(session, registrationId);
+  if (attendee.status === 'pending_payment') {
+    await refreshRegistrations(session, attendee.eventId);
+    attendee = await getAttendee(session, registrationId);
+  }
+  // The server writes a transaction and its check-in together, so either one proves the other.
+  const isAdmitted =
+    attendee.status === 'checked_in' ||
+    (attendee.status === 'pending_payment' &&
+      (await hasCachedPayment(session.database, registrationId)));
+  return isAdmitted ? buildAdmission(session, attendee) : buildRefusal(attendee);
+}
