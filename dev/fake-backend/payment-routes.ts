@@ -19,10 +19,20 @@ import {
   recordTransaction,
 } from './transactions';
 
-/** Returns whether `terms` repeats a stored request. Throws if its id has a different amount. */
+/** The contact of an invoice or registration follows from that link, so one link is enough. */
+function serializeTerms({
+  amountCents,
+  invoiceId,
+  registrationId,
+  contactId,
+}: PaymentTerms): string {
+  return JSON.stringify([amountCents, invoiceId ?? registrationId ?? contactId]);
+}
+
+/** Returns whether `terms` repeats a stored request. Throws if its id has other terms. */
 function isRepeatedRequest(storedRequests: PaymentTerms[], terms: PaymentTerms): boolean {
   const storedRequest = storedRequests.find(({ id }) => id === terms.id);
-  if (storedRequest !== undefined && storedRequest.amountCents !== terms.amountCents) {
+  if (storedRequest !== undefined && serializeTerms(storedRequest) !== serializeTerms(terms)) {
     throw new RouteError(409, 'duplicate_id');
   }
   return storedRequest !== undefined;
