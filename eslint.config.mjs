@@ -51,18 +51,27 @@ const HERMES_MESSAGE = 'Hermes does not implement it.';
 const hermesRules = {
   'no-restricted-globals': [
     'error',
-    ...['structuredClone', 'TextDecoder', 'Iterator', 'Buffer', 'document', 'localStorage'].map(
-      name => ({ name, message: HERMES_MESSAGE }),
-    ),
+    ...[
+      'structuredClone',
+      'TextDecoder',
+      'FinalizationRegistry',
+      'Iterator',
+      'Buffer',
+      'document',
+      'localStorage',
+    ].map(name => ({ name, message: HERMES_MESSAGE })),
   ],
   'no-restricted-properties': [
     'error',
     ...[
       { property: 'toSorted' },
+      { object: 'Array', property: 'fromAsync' },
       { object: 'Object', property: 'groupBy' },
       { object: 'Map', property: 'groupBy' },
       { object: 'crypto', property: 'randomUUID' },
+      { object: 'Intl', property: 'DisplayNames' },
       { object: 'Intl', property: 'ListFormat' },
+      { object: 'Intl', property: 'Locale' },
       { object: 'Intl', property: 'PluralRules' },
       { object: 'Intl', property: 'RelativeTimeFormat' },
       { object: 'Intl', property: 'Segmenter' },
@@ -136,6 +145,13 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...hermesRules,
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='date-fns']",
+          message: 'Metro does not tree-shake. Import from date-fns/<function>.',
+        },
+      ],
       'import-x/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: [...layerZones, ...boundaryZones] },
