@@ -72,6 +72,10 @@ export class FakeCardTerminal implements CardTerminal {
     return this.finishWaiting !== null;
   }
 
+  get isDiscovering(): boolean {
+    return this.finishDiscovery !== null;
+  }
+
   presentWaitingCard(outcome: CardOutcome): void {
     this.finishWaiting?.(outcome);
   }
@@ -106,13 +110,16 @@ export class FakeCardTerminal implements CardTerminal {
   async discoverReaders(): Promise<void> {
     this.assertDisconnected();
     const discoveryEnd = new Promise<void>(resolve => {
-      this.finishDiscovery = resolve;
+      this.finishDiscovery = () => {
+        this.finishDiscovery = null;
+        resolve();
+      };
     });
-    await this.waitOneStep();
-    if (this.readersInRange.length > 0) {
+    await Promise.race([this.waitOneStep(), discoveryEnd]);
+    if (this.isDiscovering) {
       this.emitEvent({ type: 'readersDiscovered', readers: this.readersInRange.map(toCardReader) });
-      await discoveryEnd;
     }
+    await discoveryEnd;
   }
 
   async cancelDiscovery(): Promise<void> {
@@ -122,8 +129,8 @@ export class FakeCardTerminal implements CardTerminal {
   async connectReader(serialNumber: string): Promise<CardReader> {
     await this.beginConnection();
     const reader = this.readersInRange.find(candidate => candidate.serialNumber === serialNumber);
-    if (reader === undefined) {
-      throw new TerminalError('reader_not_found', `No reader has serialNumber ${serialNumber}`);
+    if (reader === undefined || !this.isDiscovering) {
+      throw new TerminalError('reader_not_found', `No running scan found reader ${serialNumber}`);
     }
     if (reader.update === 'required') {
       await this.runUpdate(reader);

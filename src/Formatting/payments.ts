@@ -1,9 +1,21 @@
+import { formatCents } from './money';
+import { formatCount, joinDetails } from './text';
+
+interface TransactionAmounts {
+  amountCents: number;
+  refundedCents: number;
+}
+
 interface PaymentDetails {
   method: keyof typeof METHOD_LABELS;
   cardBrand: string | null;
   last4: string | null;
   checkNumber: string | null;
 }
+
+export const PAYMENTS_OFFLINE_MESSAGE = 'Payments need a connection';
+
+export const TAP_UNSUPPORTED_MESSAGE = "This phone doesn't support tap to pay; use a card reader";
 
 export const METHOD_LABELS = {
   tap: 'Tap on phone',
@@ -29,6 +41,22 @@ export function formatTender({ method, cardBrand, last4, checkNumber }: PaymentD
   }
   const brandName = CARD_BRAND_NAMES[cardBrand ?? ''] ?? 'Card';
   return last4 ? `${brandName} •••• ${last4}` : brandName;
+}
+
+/** Returns the total of `transactions` less their refunds. */
+export function sumNetCents(transactions: TransactionAmounts[]): number {
+  return transactions.reduce(
+    (sum, { amountCents, refundedCents }) => sum + amountCents - refundedCents,
+    0,
+  );
+}
+
+/** Formats as `12 payments · $640.00`. */
+export function formatTransactionTotal(transactions: TransactionAmounts[]): string {
+  return joinDetails(
+    formatCount(transactions.length, 'payment'),
+    formatCents(sumNetCents(transactions)),
+  );
 }
 
 /** Formats a `fraction` from 0 to 1 as `82%`. */

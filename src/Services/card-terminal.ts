@@ -89,7 +89,7 @@ export interface CardTerminal {
   initialize(fetchConnectionToken: () => Promise<string>): Promise<void>;
   checkTapToPaySupport(): Promise<boolean>;
   connectTapToPay(locationId: string, merchantName: string): Promise<void>;
-  /** Emits `readersDiscovered`. Resolves when the scan times out, is canceled or ends in a connection. */
+  /** Emits `readersDiscovered`. Resolves when the scan is canceled or ends in a connection. */
   discoverReaders(): Promise<void>;
   cancelDiscovery(): Promise<void>;
   /** `serialNumber` names a reader from the latest `readersDiscovered` event. */

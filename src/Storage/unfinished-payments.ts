@@ -1,23 +1,26 @@
-import type { Transaction } from '../Api/generated';
+import type { PaymentMethod } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
 
-export interface PaymentTerms {
-  method: Transaction['method'];
-  amountCents: number;
-  description: string;
-  checkNumber?: string;
+export interface PaymentLinks {
   contactId?: string;
   invoiceId?: string;
   registrationId?: string;
   /** The event of `registrationId`. */
   eventId?: string;
-  payerName?: string;
+}
+
+export interface PaymentTerms extends PaymentLinks {
+  method: PaymentMethod;
+  amountCents: number;
+  description: string | null;
+  checkNumber: string | null;
+  payerName: string | null;
 }
 
 /** Stored before the first request, and deleted once the payment's final status has been shown. */
 export interface UnfinishedPayment extends PaymentTerms {
   id: string;
-  /** Staff left knowing that it was not charged, so it is canceled without asking. */
+  /** Staff left it as not charged, or chose to cancel it, so it is canceled without asking. */
   isAbandoned: boolean;
 }
 

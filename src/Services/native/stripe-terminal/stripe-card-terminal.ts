@@ -11,7 +11,7 @@ import {
   TerminalError,
   type TerminalEvent,
 } from '../../card-terminal';
-import { waitForTerminal } from '../../terminal-timeout';
+import { rejectOnTimeout } from '../../terminal-timeout';
 import { assertSuccess, toTerminalError } from './stripe-errors';
 import {
   MAX_MINUTES_BY_ESTIMATE,
@@ -22,7 +22,6 @@ import {
 
 type StripeSdk = ReturnType<typeof useStripeTerminal>;
 
-const DISCOVERY_TIMEOUT_SECONDS = 60;
 const RESET_TIMEOUT_MS = 5_000;
 
 /** The SDK offers its calls only through a hook, which `StripeTerminalBridge` attaches. */
@@ -119,23 +118,26 @@ export class StripeCardTerminal implements CardTerminal {
   }
 
   async discoverReaders(): Promise<void> {
-    const discovery = this.sdk.discoverReaders({
-      discoveryMethod: 'bluetoothScan',
-      timeout: DISCOVERY_TIMEOUT_SECONDS,
-    });
+    // On iOS the scan lasts until connectReader ends, firmware update included, so it has no timeout.
+    const discovery = this.sdk.discoverReaders({ discoveryMethod: 'bluetoothScan' });
     this.discovery = discovery;
     const { error } = await discovery;
-    this.discovery = null;
+    if (this.discovery === discovery) {
+      this.discovery = null;
+    }
     if (error && error.code !== 'CANCELED' && error.code !== 'BLUETOOTH_SCAN_TIMED_OUT') {
       throw toTerminalError(error);
     }
   }
 
   async cancelDiscovery(): Promise<void> {
-    if (this.discovery !== null) {
+    const { discovery } = this;
+    // A scan that never completes must not block every later cancellation.
+    this.discovery = null;
+    if (discovery !== null) {
       await this.sdk.cancelDiscovering();
       // iOS refuses another scan until the canceled one has completed.
-      await this.discovery;
+      await discovery;
     }
   }
 
@@ -214,7 +216,7 @@ export class StripeCardTerminal implements CardTerminal {
     this.isReady = false;
     if (this.isSdkInitialized) {
       // A failure must not block sign-out. The next initialize clears again, or rejects.
-      await Promise.allSettled([waitForTerminal(this.clearSdkState(), RESET_TIMEOUT_MS)]);
+      await Promise.allSettled([rejectOnTimeout(this.clearSdkState(), RESET_TIMEOUT_MS)]);
     }
   }
 

@@ -4,10 +4,14 @@ import { TerminalError, type TerminalErrorCode } from '../../card-terminal';
 
 /** The SDK folds these iOS errors into generic codes, so only the native code tells them apart. */
 const CODES_BY_IOS_CODE: Record<string, TerminalErrorCode> = {
+  '2910': 'tap_unsupported',
   '2920': 'tap_passcode_required',
   '2930': 'tap_call_in_progress',
   '2960': 'tap_icloud_required',
   '3930': 'tap_terms_not_accepted',
+  '3960': 'processor_not_configured',
+  // A deactivated Apple account, which the SDK reports as a decline.
+  '3970': 'processor_not_configured',
 };
 
 const CODES_BY_SDK_CODE: Partial<Record<ErrorCode, TerminalErrorCode>> = {
@@ -26,6 +30,8 @@ const CODES_BY_SDK_CODE: Partial<Record<ErrorCode, TerminalErrorCode>> = {
   CARD_LEFT_IN_READER: 'card_left_in_reader',
   STRIPE_API_CONNECTION_ERROR: 'network',
   CONNECTION_TOKEN_PROVIDER_ERROR: 'network',
+  FEATURE_NOT_ENABLED_ON_ACCOUNT: 'processor_not_configured',
+  TAP_TO_PAY_READER_MERCHANT_BLOCKED: 'processor_not_configured',
   BLUETOOTH_PERMISSION_DENIED: 'bluetooth_unavailable',
   BLUETOOTH_LOW_ENERGY_UNSUPPORTED: 'bluetooth_unavailable',
   BLUETOOTH_ERROR: 'bluetooth_unavailable',

@@ -28,10 +28,12 @@ describe('tap to pay', () => {
   });
 
   test.each([
+    ['2910', 'UNSUPPORTED_OPERATION', 'tap_unsupported'],
     ['2920', 'UNSUPPORTED_OPERATION', 'tap_passcode_required'],
     ['2930', 'UNSUPPORTED_OPERATION', 'tap_call_in_progress'],
     ['2960', 'READER_SOFTWARE_UPDATE_FAILED', 'tap_icloud_required'],
     ['3930', 'READER_SOFTWARE_UPDATE_FAILED', 'tap_terms_not_accepted'],
+    ['3970', 'DECLINED_BY_STRIPE_API', 'processor_not_configured'],
   ])('maps iOS error %s (%s) to %s', async (nativeErrorCode, sdkCode, expectedCode) => {
     const { terminal, sdk } = await mountInitializedStripeTerminal();
     sdk.easyConnect.mockResolvedValue({ error: buildSdkError(sdkCode, { nativeErrorCode }) });
@@ -57,6 +59,15 @@ describe('Bluetooth readers', () => {
     sdk.discoverReaders.mockResolvedValue({ error: buildSdkError(code) });
 
     await expect(terminal.discoverReaders()).resolves.toBeUndefined();
+  });
+
+  test('a discovery that never completes does not block a second cancellation', async () => {
+    const { terminal, sdk } = await mountInitializedStripeTerminal();
+    sdk.discoverReaders.mockReturnValue(new Promise(() => {}));
+    void terminal.discoverReaders();
+    void terminal.cancelDiscovery();
+
+    await expect(terminal.cancelDiscovery()).resolves.toBeUndefined();
   });
 
   test('discovery rejects when Bluetooth is off', async () => {
