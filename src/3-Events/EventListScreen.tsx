@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import type { Event } from '../Api/generated';

@@ -1,4 +1,5 @@
-import { isToday, parseISO } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate, formatTime } from './dates';
 

@@ -1,0 +1,173 @@
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+
+import { Avatar } from '../Components/Avatar';
+import { Button } from '../Components/Button';
+import { Card } from '../Components/Card';
+import { Icon } from '../Components/Icon';
+import { RowCard } from '../Components/RowCard';
+import { Screen } from '../Components/Screen';
+import { ErrorState } from '../Components/screen-states';
+import { createSection } from '../Components/SectionedList/list-sections';
+import { SectionedList } from '../Components/SectionedList/SectionedList';
+import { SwitchRow } from '../Components/SwitchRow';
+import { SAVE_FAILED_MESSAGE, showToast } from '../Components/toasts';
+import { useKeepAwake } from '../Components/use-keep-awake';
+import { formatTime } from '../Formatting/dates';
+import { formatNumber, joinDetails } from '../Formatting/text';
+import type { RootScreenProps } from '../route-params';
+import { useServices } from '../Services/app-services';
+import { useDrawWinnerMutation, useGetRaffleQuery } from '../State/event-endpoints';
+import { useAppSelector } from '../State/hooks';
+import { selectIsOnline } from '../State/sync-slice';
+import type { LocalEvent } from '../Storage/events';
+import type { RaffleWinner } from '../Storage/raffle-draws';
+import { palette, spacing, textPresets } from '../theme';
+import { MessageCard } from './event-cards';
+import { EventLoader } from './EventLoader';
+import { useRaffleDrawPolling, useRegistrationPolling } from './use-event-polling';
+import { useIsMotionReduced } from './use-is-motion-reduced';
+import { WinnerReveal } from './WinnerReveal';
+
+const NO_ENTRANTS_MESSAGE = 'No eligible attendees';
+
+export function RaffleScreen({ navigation, route }: RootScreenProps<'Raffle'>): ReactElement {
+  return (
+    <EventLoader
+      eventId={route.params.eventId}
+      renderScreen={event => <RaffleView event={event} onBack={() => navigation.goBack()} />}
+    />
+  );
+}
+
+function renderWinnerCard({ name, company, drawnAt }: RaffleWinner): ReactElement {
+  return (
+    <RowCard
+      title={name}
+      subtitle={company}
+      leading={<Avatar name={name} />}
+      trailing={<Text style={textPresets.detail}>{formatTime(drawnAt)}</Text>}
+    />
+  );
+}
+
+function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }): ReactElement {
+  const { haptics } = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isMotionReduced = useIsMotionReduced();
+  const [excludePreviousWinners, setExcludePreviousWinners] = useState(true);
+  const options = { eventId: event.id, excludePreviousWinners };
+  const { data: raffle, isError, refetch } = useGetRaffleQuery(options);
+  const [requestDraw, { data: draw, isLoading: isDrawing }] = useDrawWinnerMutation();
+  const hasNoEntrants = raffle?.eligibleCount === 0;
+  useRegistrationPolling(event.id);
+  useRaffleDrawPolling(event.id);
+  useKeepAwake();
+
+  async function drawWinner(): Promise<void> {
+    const { data: result, error } = await requestDraw(options);
+    if (error) {
+      showToast('error', SAVE_FAILED_MESSAGE);
+      return;
+    }
+    haptics.playHaptic(result ? 'success' : 'warning');
+    AccessibilityInfo.announceForAccessibility(
+      result ? `The winner is ${result.winner.name}` : NO_ENTRANTS_MESSAGE,
+    );
+  }
+
+  function renderDrawState(): ReactElement {
+    if (isError) {
+      return <ErrorState onRetry={() => void refetch()} />;
+    }
+    if (isDrawing || raffle === undefined) {
+      const label = isDrawing ? 'Drawing' : 'Loading';
+      return <ActivityIndicator size="large" color={palette.warning} aria-label={label} />;
+    }
+    if (draw) {
+      return <WinnerReveal key={draw.drawId} winner={draw.winner} isAnimated={!isMotionReduced} />;
+    }
+    const hasEveryoneWon = hasNoEntrants && event.checkedInCount > 0;
+    return (
+      <>
+        <Icon
+          name="gift-outline"
+          size={72}
+          color={hasNoEntrants ? palette.mutedText : palette.warning}
+        />
+        <Text style={styles.title}>{hasNoEntrants ? NO_ENTRANTS_MESSAGE : 'Ready to draw'}</Text>
+        <Text style={styles.message}>
+          {hasEveryoneWon
+            ? 'Everyone who is checked in has already won.'
+            : 'Attendees are entered when they check in.'}
+        </Text>
+      </>
+    );
+  }
+
+  const previousWinners = createSection({
+    key: 'winners',
+    title: 'Previous winners',
+    items: raffle?.winners.filter(winner => winner.id !== draw?.drawId) ?? [],
+    renderItem: renderWinnerCard,
+  });
+
+  return (
+    <Screen
+      title="Raffle"
+      onBack={onBack}
+      footer={
+        <>
+          {hasNoEntrants && draw && <Text style={styles.message}>{NO_ENTRANTS_MESSAGE}</Text>}
+          {/* It stays enabled without entrants, because a draw first syncs and may find some. */}
+          <Button
+            label={raffle?.winners.length ? 'Draw again' : 'Draw'}
+            isBusy={isDrawing}
+            onPress={() => void drawWinner()}
+          />
+        </>
+      }
+    >
+      <SectionedList
+        sections={[previousWinners]}
+        scrollResetKey={draw?.drawId}
+        header={
+          <View style={styles.header}>
+            <Text style={styles.summary}>
+              {joinDetails(event.name, raffle && `${formatNumber(raffle.eligibleCount)} eligible`)}
+            </Text>
+            <Card style={styles.drawCard}>{renderDrawState()}</Card>
+            {(!isOnline || draw?.isOfflineDraw) && (
+              <MessageCard
+                icon="cloud-off-outline"
+                message="Offline draw: check-ins from other phones may be missing."
+              />
+            )}
+            <SwitchRow
+              label="Exclude previous winners"
+              value={excludePreviousWinners}
+              onChange={setExcludePreviousWinners}
+            />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap },
+  summary: { ...textPresets.detail, textAlign: 'center' },
+  drawCard: {
+    minHeight: 250,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.section,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    overflow: 'hidden',
+  },
+  title: { ...textPresets.cardTitle, fontSize: 26, textAlign: 'center' },
+  message: { ...textPresets.body, textAlign: 'center', color: palette.mutedText },
+});
