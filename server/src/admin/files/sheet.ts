@@ -1,0 +1,6 @@
+export interface Sheet {
+  /** Empty for a CSV file. */
+  name: string;
+  /** Every cell as text. Empty rows are kept, so `rows[n]` is the spreadsheet's row `n + 1`. */
+  rows: string[][];
+}

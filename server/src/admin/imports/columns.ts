@@ -1,0 +1,160 @@
+import { CommandError } from '../command-error.js';
+import type { Sheet } from '../files/sheet.js';
+import { normalizeLabel } from './values.js';
+
+/** How far down a sheet the header is searched for, below any title and report settings. */
+const MAX_HEADER_ROW_NUMBER = 100;
+
+export interface ColumnTable<Field extends string> {
+  /** The headers that name each field. If a file has several of them, the first listed is read. */
+  aliases: Record<Field, string[]>;
+  /** A file needs a column for at least one field of each group. */
+  requiredGroups: Field[][];
+}
+
+/** One `--column FIELD=HEADER` option. */
+export interface ColumnOverride {
+  field: string;
+  header: string;
+}
+
+export interface Table<Field extends string> {
+  sheet: Sheet;
+  headerRowIndex: number;
+  headers: string[];
+  columnIndexes: Map<Field, number>;
+}
+
+/** Returns the sheet and header row that name the most fields. Throws if a column is missing. */
+export function findTable<Field extends string>(
+  sheets: Sheet[],
+  columns: ColumnTable<Field>,
+  overrides: ColumnOverride[],
+): Table<Field> {
+  const { aliases, requiredGroups } = applyOverrides(columns, overrides);
+
+  function listMissingGroups(table: Table<Field>): Field[][] {
+    return requiredGroups.filter(group => !group.some(field => table.columnIndexes.has(field)));
+  }
+
+  const tables = sheets.flatMap(sheet => findHeaderRow(sheet, aliases) ?? []).sort(compareTables);
+  const completeTables = tables.filter(table => listMissingGroups(table).length === 0);
+  if (completeTables.length > 1) {
+    const sheetNames = completeTables.map(table => table.sheet.name);
+    throw new CommandError(
+      `The sheets ${quoteAll(sheetNames)} each have the required columns. ` +
+        'Save the one to import as a file of its own.',
+    );
+  }
+  const table = completeTables[0] ?? tables[0];
+  if (table === undefined) {
+    throw new CommandError('The file is empty.');
+  }
+
+  const problems = listMissingGroups(table).map(group => {
+    const headers = quoteAll(group.flatMap(field => aliases[field]));
+    return `No column for ${group.join(' or ')}. Expected a header among ${headers}.`;
+  });
+  if (problems.length > 0) {
+    throw new CommandError(
+      `${problems.join('\n')}\nRow ${table.headerRowIndex + 1} has ${quoteAll(table.headers)}. ` +
+        'Map a column with --column FIELD=HEADER.',
+    );
+  }
+  checkHeadersAreDistinct(table);
+  return table;
+}
+
+export function listIgnoredHeaders(table: Table<string>): string[] {
+  const mappedIndexes = new Set(table.columnIndexes.values());
+  return table.headers.filter((header, index) => header !== '' && !mappedIndexes.has(index));
+}
+
+/** An overridden field is required, and its header stops naming any other field. */
+function applyOverrides<Field extends string>(
+  columns: ColumnTable<Field>,
+  overrides: ColumnOverride[],
+): ColumnTable<Field> {
+  const overriddenLabels = overrides.map(override => normalizeLabel(override.header));
+  const aliases = { ...columns.aliases };
+  for (const field of listFields(aliases)) {
+    aliases[field] = aliases[field].filter(
+      alias => !overriddenLabels.includes(normalizeLabel(alias)),
+    );
+  }
+  const requiredGroups = [...columns.requiredGroups];
+  for (const override of overrides) {
+    const field = findField(columns.aliases, override.field);
+    aliases[field] = [override.header];
+    requiredGroups.push([field]);
+  }
+  return { aliases, requiredGroups };
+}
+
+/** `name` is a field's own name or any of its headers. */
+function findField<Field extends string>(aliases: Record<Field, string[]>, name: string): Field {
+  const fields = listFields(aliases);
+  const match = fields.find(field =>
+    [field, ...aliases[field]].map(normalizeLabel).includes(normalizeLabel(name)),
+  );
+  if (match === undefined) {
+    throw new CommandError(`--column: unknown field "${name}". Fields: ${fields.join(', ')}.`);
+  }
+  return match;
+}
+
+function findHeaderRow<Field extends string>(
+  sheet: Sheet,
+  aliases: Record<Field, string[]>,
+): Table<Field> | undefined {
+  return sheet.rows
+    .slice(0, MAX_HEADER_ROW_NUMBER)
+    .map((cells, headerRowIndex) => ({
+      sheet,
+      headerRowIndex,
+      headers: cells.map(cell => cell.trim()),
+      columnIndexes: mapHeaders(cells, aliases),
+    }))
+    .filter(table => table.headers.some(header => header !== ''))
+    .sort(compareTables)[0];
+}
+
+function mapHeaders<Field extends string>(
+  headers: string[],
+  aliases: Record<Field, string[]>,
+): Map<Field, number> {
+  const labels = headers.map(normalizeLabel);
+  const columnIndexes = new Map<Field, number>();
+  for (const field of listFields(aliases)) {
+    const label = aliases[field].map(normalizeLabel).find(alias => labels.includes(alias));
+    if (label !== undefined) {
+      columnIndexes.set(field, labels.indexOf(label));
+    }
+  }
+  return columnIndexes;
+}
+
+function checkHeadersAreDistinct({ headers, columnIndexes }: Table<string>): void {
+  const labels = headers.map(normalizeLabel);
+  for (const index of columnIndexes.values()) {
+    const lastIndex = labels.findLastIndex(label => label === labels[index]);
+    if (lastIndex !== index) {
+      throw new CommandError(
+        `Columns ${index + 1} and ${lastIndex + 1} are both named "${headers[index]}". ` +
+          'Rename the one to ignore.',
+      );
+    }
+  }
+}
+
+function compareTables(first: Table<string>, second: Table<string>): number {
+  return second.columnIndexes.size - first.columnIndexes.size;
+}
+
+function listFields<Field extends string>(aliases: Record<Field, string[]>): Field[] {
+  return Object.keys(aliases) as Field[];
+}
+
+function quoteAll(values: string[]): string {
+  return values.map(value => JSON.stringify(value)).join(', ');
+}

@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import type { ImportReport } from '../import-report.js';
+import type { Merge } from '../merge-plan.js';
+import type { ContactFields, ContactRow } from './contact-rows.js';
+import { matchContacts } from './match-contacts.js';
+import { EMPTY_FIELDS, getFullName, mergeFields } from './merge-fields.js';
+import {
+  INHERITABLE_FIELDS,
+  UNKNOWN_CONTACT_PROBLEM,
+  type StoredContact,
+} from './stored-contacts.js';
+
+/** A contact that is stored, in the file, or both. */
+interface ContactNode extends Merge<StoredContact> {
+  row: ContactRow | undefined;
+  organization: ContactNode | undefined;
+}
+
+interface ContactMerges {
+  /** Each organization precedes its people. */
+  inFile: Merge<StoredContact>[];
+  /** These change only by inheriting from an organization. */
+  outsideFile: Merge<StoredContact>[];
+}
+
+export function mergeContacts(
+  rows: ContactRow[],
+  storedContacts: StoredContact[],
+  report: ImportReport,
+): ContactMerges {
+  const matches = matchContacts(rows, storedContacts);
+  const matchedContacts = new Set(matches.values());
+  const unorderedNodes = [
+    ...rows.map(row => createNode(row, matches.get(row))),
+    ...storedContacts
+      .filter(contact => !matchedContacts.has(contact))
+      .map(contact => createNode(undefined, contact)),
+  ];
+  linkOrganizations(unorderedNodes);
+
+  const nodes = sortOrganizationsFirst(unorderedNodes);
+  for (const node of nodes) {
+    node.merged = node.row ? mergeRow(node, node.row) : refreshInheritedFields(node, report);
+  }
+  return {
+    inFile: nodes.filter(node => node.row !== undefined),
+    outsideFile: nodes.filter(node => node.row === undefined),
+  };
+}
+
+function createNode(row: ContactRow | undefined, stored: StoredContact | undefined): ContactNode {
+  const merged = stored ?? {
+    id: randomUUID(),
+    sourceId: null,
+    organizationContactId: null,
+    importedFields: null,
+    ...EMPTY_FIELDS,
+  };
+  return { row, stored, merged, organization: undefined };
+}
+
+function linkOrganizations(nodes: ContactNode[]): void {
+  const nodesById = new Map(nodes.map(node => [node.stored?.id, node]));
+  const nodesBySourceId = new Map(
+    nodes.map(node => [node.row?.sourceId ?? node.stored?.sourceId, node]),
+  );
+  for (const node of nodes) {
+    const { row, stored } = node;
+    if (row?.organizationSourceId) {
+      const organization = nodesBySourceId.get(row.organizationSourceId);
+      if (organization === undefined) {
+        row.source.addError('organizationId', UNKNOWN_CONTACT_PROBLEM);
+      }
+      node.organization = organization === node ? undefined : organization;
+    } else if (row?.organizationSourceId === undefined && stored?.organizationContactId) {
+      node.organization = nodesById.get(stored.organizationContactId);
+    }
+  }
+}
+
+function sortOrganizationsFirst(nodes: ContactNode[]): ContactNode[] {
+  const sortedNodes = new Set<ContactNode>();
+  for (const node of nodes) {
+    const path = new Set<ContactNode>();
+    let current: ContactNode | undefined = node;
+    while (current !== undefined && !sortedNodes.has(current) && !path.has(current)) {
+      path.add(current);
+      current = current.organization;
+    }
+    if (current !== undefined && path.has(current)) {
+      node.row?.source.addError('organizationId', 'leads to a cycle of organizations');
+    }
+    [...path].reverse().forEach(pathNode => sortedNodes.add(pathNode));
+  }
+  return [...sortedNodes];
+}
+
+function mergeRow({ merged: contact, organization }: ContactNode, row: ContactRow): StoredContact {
+  const fileFields = { ...row.fields };
+  // In a file of ids and companies, the company must not replace a known person's last name.
+  if (!row.source.hasColumn('lastName') && contact.firstName !== '') {
+    fileFields.lastName = undefined;
+  }
+  const inheritableFields = row.organizationSourceId
+    ? INHERITABLE_FIELDS
+    : contact.importedFields?.inherited;
+  const inherited = organization && inheritableFields?.filter(field => !fileFields[field]);
+
+  const merged = mergeFields(
+    contact,
+    { ...fileFields, ...getInheritedFields(organization, inherited) },
+    message => row.source.addReviewItem(message),
+  );
+  if (getFullName(merged) === '') {
+    row.source.addError('id', 'is not the id of any contact, and the row has no name');
+  }
+  return {
+    ...merged,
+    sourceId: row.sourceId ?? contact.sourceId,
+    organizationContactId: organization?.merged.id ?? null,
+    importedFields: { ...merged.importedFields, inherited: inherited ?? [] },
+  };
+}
+
+function refreshInheritedFields(node: ContactNode, report: ImportReport): StoredContact {
+  const { merged: contact, organization } = node;
+  const inherited = contact.importedFields?.inherited ?? [];
+  if (inherited.length === 0) {
+    return contact;
+  }
+  return mergeFields(contact, getInheritedFields(organization, inherited), message =>
+    report.reviewItems.push(`From the organization: ${message}`),
+  );
+}
+
+function getInheritedFields(
+  organization: ContactNode | undefined,
+  fields: readonly (typeof INHERITABLE_FIELDS)[number][] = [],
+): Partial<ContactFields> {
+  if (organization === undefined) {
+    return {};
+  }
+  const { company, membershipStatus } = organization.merged;
+  const values = { company: company ?? getFullName(organization.merged), membershipStatus };
+  return Object.fromEntries(fields.map(field => [field, values[field]]));
+}
