@@ -16,6 +16,8 @@ export interface SmtpSink {
   messages: CapturedMail[];
   /** Makes the sink refuse the next RCPT TO command, or never respond to it. */
   injectFailure(mode: SmtpFailureMode): void;
+  /** Returns how many injected failures no command has reached yet. */
+  countQueuedFailures(): number;
   close(): Promise<void>;
 }
 
@@ -57,6 +59,7 @@ export async function startSmtpSink(onMessage?: (mail: CapturedMail) => void): P
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     injectFailure: mode => failures.push(mode),
+    countQueuedFailures: () => failures.length,
     close: () => new Promise(resolve => server.close(resolve)),
   };
 }

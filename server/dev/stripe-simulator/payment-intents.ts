@@ -90,10 +90,10 @@ export function declineIntent(intent: SimulatedIntent, declineCode: string): voi
   };
 }
 
-export function captureIntent(intent: SimulatedIntent): void {
+export function captureIntent(intent: SimulatedIntent, amountCents = intent.amount): void {
   assertStatus(intent, ['requires_capture']);
   intent.status = 'succeeded';
-  intent.amount_received = intent.amount;
+  intent.amount_received = amountCents;
   getCharge(intent).captured = true;
 }
 

@@ -39,7 +39,7 @@ async function advancePayment(
   return buildPaymentResponse(pool, tenantId, paymentId, intent);
 }
 
-// Only new payments and connection tokens require paymentsEnabled, so a started payment can finish.
+// Only the operations that return secrets require paymentsEnabled, so a started payment can finish.
 export const paymentOperations: Operation[] = [
   defineOperation(
     {

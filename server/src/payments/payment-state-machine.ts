@@ -168,7 +168,12 @@ function recordSuccess(
     const current = await getPayment(write.client, tenantId, id);
     if (!isFinished(current)) {
       await updatePaymentStatus(write, id, { status: 'succeeded' });
-      await recordTransaction(write, { ...current, card: getCardDetails(intent) });
+      await recordTransaction(write, {
+        ...current,
+        // Stripe's dashboard can capture less than the authorized amount.
+        amountCents: intent.amount_received,
+        card: getCardDetails(intent),
+      });
     }
   });
 }

@@ -29,6 +29,7 @@ import {
   requireStripe,
   retrieveIntent,
   waitForProcessor,
+  type IntentReference,
 } from './stripe-requests.js';
 import { findTransaction } from './transaction-queries.js';
 
@@ -39,14 +40,15 @@ export async function startPayment(
   request: IntentRequest,
 ): Promise<PaymentWithSecrets> {
   const { pool } = dependencies;
+  const processorAccountId = await requirePaymentsEnabled(pool, caller.tenantId);
+  const stripe = requireStripe(dependencies.stripe);
   const payment = await runTenantWrite(pool, caller.tenantId, async write => {
     const existing = request.id && (await findPayment(write.client, write.tenantId, request.id));
     return existing
       ? resumePayment(write, existing, request)
-      : openPayment(write, dependencies.stripe, caller, request);
+      : openPayment(write, processorAccountId, caller, request);
   });
 
-  const stripe = requireStripe(dependencies.stripe);
   const [intent, connectionToken] = await waitForProcessor(
     Promise.all([
       hasIntent(payment)
@@ -64,13 +66,11 @@ export async function startPayment(
 
 async function openPayment(
   write: TenantWrite,
-  stripe: Stripe | null,
+  processorAccountId: string,
   { staffUserId }: Caller,
   request: IntentRequest,
 ): Promise<PaymentRow> {
   const { id = randomUUID(), method = 'tap' } = request;
-  const processorAccountId = await requirePaymentsEnabled(write.client, write.tenantId);
-  requireStripe(stripe);
   if (await findTransaction(write.client, write.tenantId, id)) {
     throw createDuplicateIdError(id);
   }
@@ -86,7 +86,14 @@ async function resumePayment(
   if (!hasSameTerms(payment, request)) {
     throw createDuplicateIdError(payment.id);
   }
-  return payment.status === 'open' ? updatePaymentAttempt(write, payment.id, request) : payment;
+  if (payment.status !== 'open') {
+    return requireIntent(payment);
+  }
+  // Stripe refuses an idempotency key that is repeated with other parameters.
+  if (request.description && request.description !== payment.description) {
+    await rotateIdempotencyKey(write, payment);
+  }
+  return updatePaymentAttempt(write, payment.id, request);
 }
 
 /**
@@ -105,9 +112,18 @@ async function createAttachedIntent(
     }
     throw error;
   });
-  const stored = await runTenantWrite(pool, tenantId, write => attachIntent(write, id, intent.id));
-  if (!hasIntent(stored)) {
-    throw new ApiError('duplicate_id', `Payment ${id} was canceled before it had an intent`);
-  }
+  const stored = requireIntent(
+    await runTenantWrite(pool, tenantId, write => attachIntent(write, id, intent.id)),
+  );
   return stored.processorPaymentId === intent.id ? intent : retrieveIntent(stripe, stored);
+}
+
+function requireIntent(payment: PaymentRow): PaymentRow & IntentReference {
+  if (!hasIntent(payment)) {
+    throw new ApiError(
+      'duplicate_id',
+      `Payment ${payment.id} was canceled before it had an intent`,
+    );
+  }
+  return payment;
 }

@@ -8,6 +8,14 @@ const PROCESSOR_TIMEOUT_MS = 10_000;
 
 const EXPAND_CHARGE = { expand: ['latest_charge'] };
 
+type FinalAction = 'capture' | 'cancel';
+
+/** The statuses in which repeating the action cannot change the intent. */
+const SETTLED_STATUSES: Record<FinalAction, Stripe.PaymentIntent.Status[]> = {
+  capture: ['succeeded', 'canceled', 'requires_payment_method'],
+  cancel: ['succeeded', 'canceled'],
+};
+
 /** Identifies a PaymentIntent on a connected account. */
 export interface IntentReference {
   processorAccountId: string;
@@ -73,12 +81,12 @@ export function retrieveIntent(
 /**
  * Captures or cancels the intent and returns its resulting state. An error does not reveal that
  * state: the request, or a concurrent one, may have been applied. The intent is then retrieved, and
- * the error is thrown only if the card is still authorized.
+ * the error is thrown only if `action` has to be repeated.
  */
 export async function finalizeIntent(
   stripe: Stripe,
   reference: IntentReference,
-  action: 'capture' | 'cancel',
+  action: FinalAction,
 ): Promise<Stripe.PaymentIntent> {
   try {
     // The client's own retry reuses its idempotency key, which would only replay the error.
@@ -88,7 +96,7 @@ export async function finalizeIntent(
     });
   } catch (error) {
     const intent = await retrieveIntent(stripe, reference);
-    if (intent.status === 'requires_capture') {
+    if (!SETTLED_STATUSES[action].includes(intent.status)) {
       throw error;
     }
     return intent;

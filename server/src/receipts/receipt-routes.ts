@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ApiError } from '../http/errors.js';
 import { emailSchema, idSchema } from '../http/field-schemas.js';
 import { defineOperation, type Operation } from '../http/operation.js';
+import { requirePaymentsEnabled } from '../payments/payment-terms.js';
 import { getTransaction } from '../payments/transaction-queries.js';
 import { getTenant } from '../tenants/tenant-queries.js';
 import { buildReceiptMessage } from './receipt-message.js';
@@ -18,9 +19,10 @@ export const receiptOperations: Operation[] = [
         .object({ transactionId: idSchema, email: emailSchema })
         .meta({ id: 'ReceiptRequest' }),
       status: 204,
-      errors: ['not_found', 'receipt_not_sent'],
+      errors: ['payments_disabled', 'not_found', 'receipt_not_sent'],
     },
     async ({ body: { transactionId, email }, caller: { tenantId } }, { pool, mailer }) => {
+      await requirePaymentsEnabled(pool, tenantId);
       const transaction = await getTransaction(pool, tenantId, transactionId);
       const chipFields = await getChipFields(pool, tenantId, transactionId);
       const message = buildReceiptMessage(await getTenant(pool, tenantId), transaction, chipFields);
