@@ -6,16 +6,19 @@ import { palette, radii, spacing, statePresets } from '../theme';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
+  /** Tells screen readers what `onPress` does. */
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, onPress, accessibilityHint, style }: CardProps): ReactElement {
   if (!onPress) {
     return <View style={[styles.card, style]}>{children}</View>;
   }
   return (
     <Pressable
       role="button"
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.card, style, pressed && statePresets.pressed]}
     >

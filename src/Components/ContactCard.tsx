@@ -1,26 +1,27 @@
 import { memo, type ReactElement } from 'react';
 
-import type { Contact } from '../Api/generated';
+import type { MembershipStatus } from '../Api/generated';
 import { formatContactName, getDistinctCompany } from '../Formatting/names';
+import type { LocalContact } from '../Storage/contacts';
 import { palette } from '../theme';
 import { Avatar } from './Avatar';
 import { Chip, type ChipProps } from './Chip';
 import { RowCard } from './RowCard';
 
-const MEMBERSHIP_CHIPS: Record<Contact['membershipStatus'], ChipProps> = {
+const MEMBERSHIP_CHIPS: Record<MembershipStatus, ChipProps> = {
   active: { label: 'Active', color: palette.success },
   lapsed: { label: 'Lapsed', color: palette.error },
   prospect: { label: 'Prospect', color: palette.accent },
   none: { label: 'None', color: palette.mutedText },
 };
 
-export function MembershipChip({ status }: { status: Contact['membershipStatus'] }): ReactElement {
+export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
   return <Chip {...MEMBERSHIP_CHIPS[status]} />;
 }
 
 interface ContactCardProps {
-  contact: Contact;
-  onPress?: (contact: Contact) => void;
+  contact: LocalContact;
+  onPress?: (contact: LocalContact) => void;
 }
 
 export const ContactCard = memo(function ContactCard({

@@ -4,13 +4,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { palette, spacing, textPresets } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 
 interface RowContentProps {
   title: string;
   subtitle?: string | null;
   /** An avatar or icon. */
   leading?: ReactNode;
-  /** A chip, amount or `Chevron`. It wraps below the text when large text leaves no width. */
+  /** A chip, amount or `Chevron`. */
   trailing?: ReactNode;
 }
 
@@ -19,15 +20,12 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.body}>
-        <View style={styles.text}>
-          <Text style={textPresets.cardTitle} numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle ? <Text style={textPresets.detail}>{subtitle}</Text> : null}
-        </View>
-        {trailing}
-      </View>
+      <SplitRow trailing={trailing} style={styles.body}>
+        <Text style={textPresets.cardTitle} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text style={textPresets.detail}>{subtitle}</Text> : null}
+      </SplitRow>
     </View>
   );
 }
@@ -49,13 +47,5 @@ export function Chevron(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.inset },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.gap,
-    rowGap: spacing.tight,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  body: { flex: 1 },
 });

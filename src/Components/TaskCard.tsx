@@ -1,33 +1,42 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import type { Task } from '../Api/generated';
 import { formatDueDate } from '../Formatting/dates';
 import { joinDetails } from '../Formatting/text';
+import type { TaskListEntry } from '../Storage/tasks';
 import { palette, statePresets } from '../theme';
 import { Card } from './Card';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { RowContent } from './RowCard';
+import { showSaveFailure, showToast } from './toasts';
 
 interface TaskCardProps {
-  task: Task;
-  contactName?: string | null;
+  task: TaskListEntry;
+  showsContact?: boolean;
   /** The phone's `YYYY-MM-DD` date. */
   today: string;
-  onPress: (task: Task) => void;
-  onToggleDone: (task: Task) => void;
+  onPress: (task: TaskListEntry) => void;
+  /** Rejects if the change cannot be stored. */
+  onSetDone: (taskId: string, done: boolean) => Promise<void>;
 }
 
 export const TaskCard = memo(function TaskCard({
   task,
-  contactName,
+  showsContact = true,
   today,
   onPress,
-  onToggleDone,
+  onSetDone,
 }: TaskCardProps): ReactElement {
   const isOverdue = !task.done && task.dueDate !== null && task.dueDate < today;
   const dueText = task.dueDate === null ? 'No due date' : formatDueDate(task.dueDate);
+
+  function toggleDone(): void {
+    onSetDone(task.id, !task.done).then(
+      () => showToast('success', task.done ? 'Task reopened' : 'Task marked done'),
+      showSaveFailure,
+    );
+  }
 
   return (
     <Card style={styles.card}>
@@ -35,7 +44,7 @@ export const TaskCard = memo(function TaskCard({
         role="checkbox"
         aria-label={task.title}
         aria-checked={task.done}
-        onPress={() => onToggleDone(task)}
+        onPress={toggleDone}
         style={({ pressed }) => [styles.checkbox, pressed && statePresets.pressed]}
       >
         <Icon name={task.done ? 'checkbox-marked' : 'checkbox-blank-outline'} size={26} />
@@ -43,7 +52,7 @@ export const TaskCard = memo(function TaskCard({
       <Card onPress={() => onPress(task)} style={styles.body}>
         <RowContent
           title={task.title}
-          subtitle={joinDetails(dueText, contactName)}
+          subtitle={joinDetails(dueText, showsContact && task.contactName)}
           trailing={isOverdue && <Chip label="Overdue" color={palette.error} />}
         />
       </Card>

@@ -6,15 +6,27 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconRing } from './IconRing';
 
+interface EmptyStateAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface EmptyStateProps {
   title: string;
   message?: string;
   /** Omit it where the keyboard or other content needs the height. */
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: EmptyStateAction;
+  secondaryAction?: EmptyStateAction;
 }
 
-export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       {icon && <IconRing icon={icon} />}
@@ -23,6 +35,7 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
       </Text>
       {message !== undefined && <Text style={styles.message}>{message}</Text>}
       {action && <Button {...action} style={styles.button} />}
+      {secondaryAction && <Button {...secondaryAction} kind="outline" style={styles.button} />}
     </View>
   );
 }
@@ -47,6 +60,34 @@ export function ErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
+interface QueryFallbackProps {
+  query: { isError: boolean; refetch: () => unknown };
+}
+
+/** Shown for a query of the phone's database that has no result yet. */
+export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
+  return query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />;
+}
+
+interface FirstSyncStateProps {
+  isSyncing: boolean;
+  onRetry: () => void;
+}
+
+/** Replaces an empty state until the data has been downloaded once, since it may not be empty. */
+export function FirstSyncState({ isSyncing, onRetry }: FirstSyncStateProps): ReactElement {
+  return isSyncing ? (
+    <LoadingState />
+  ) : (
+    <EmptyState
+      icon="cloud-off-outline"
+      title="Not on this phone yet"
+      message="Connect to the internet to download it."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
@@ -57,5 +98,5 @@ const styles = StyleSheet.create({
   },
   title: { ...textPresets.cardTitle, fontSize: 26, textAlign: 'center' },
   message: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
-  button: { minWidth: 240, marginTop: spacing.gap },
+  button: { minWidth: 240, marginTop: spacing.tight },
 });

@@ -16,6 +16,10 @@ export function showToast(type: 'success' | 'error', message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function showSaveFailure(): void {
+  showToast('error', SAVE_FAILED_MESSAGE);
+}
+
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
@@ -13,6 +13,8 @@ interface FieldFormProps<Values extends FieldValues> {
   /** Called for the return key of the last field. Without it, that key closes the keyboard. */
   onSubmit?: () => void;
   autoFocus?: boolean;
+  /** Icon buttons beside the input of a single-field form. */
+  trailing?: ReactNode;
 }
 
 /** Renders and validates one text input for each descriptor. */
@@ -21,6 +23,7 @@ export function FieldForm<Values extends FieldValues>({
   fields,
   onSubmit,
   autoFocus = false,
+  trailing,
 }: FieldFormProps<Values>): ReactElement {
   function validateField(field: FieldDescriptor<Values>, text: string): string | undefined {
     const hasAlternative =
@@ -60,6 +63,7 @@ export function FieldForm<Values extends FieldValues>({
               onBlur={onBlur}
               errorMessage={fieldState.error?.message}
               autoFocus={autoFocus && index === 0}
+              trailing={trailing}
               {...(field.inputProps?.multiline ? {} : getReturnKeyProps(index))}
               {...field.inputProps}
             />

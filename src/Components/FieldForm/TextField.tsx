@@ -1,13 +1,15 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, palette, spacing, textPresets } from '../../theme';
-import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
+import { FieldFrame } from './FieldFrame';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   errorMessage?: string;
+  /** Icon buttons at the end of the input's line. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -15,6 +17,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   errorMessage,
+  trailing,
   secureTextEntry = false,
   style,
   ...inputProps
@@ -22,42 +25,29 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <View>
-      <Text style={textPresets.fieldLabel} aria-hidden>
-        {label}
-      </Text>
-      <View style={[styles.underline, errorMessage !== undefined && styles.invalidUnderline]}>
-        <TextInput
-          aria-label={label}
-          keyboardAppearance="dark"
-          selectionColor={palette.accent}
-          placeholderTextColor={palette.mutedText}
-          secureTextEntry={secureTextEntry && !isRevealed}
-          style={[styles.input, style]}
-          {...inputProps}
+    <FieldFrame label={label} errorMessage={errorMessage}>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        selectionColor={palette.accent}
+        placeholderTextColor={palette.mutedText}
+        secureTextEntry={secureTextEntry && !isRevealed}
+        style={[styles.input, style]}
+        {...inputProps}
+      />
+      {secureTextEntry && (
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          accessibleName={isRevealed ? 'Hide password' : 'Show password'}
+          onPress={() => setIsRevealed(!isRevealed)}
         />
-        {secureTextEntry && (
-          <IconButton
-            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            accessibleName={isRevealed ? 'Hide password' : 'Show password'}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
-        )}
-      </View>
-      <ErrorText message={errorMessage} style={styles.error} />
-    </View>
+      )}
+      {trailing}
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  underline: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -spacing.tight,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.accent,
-  },
-  invalidUnderline: { borderBottomColor: palette.error },
   input: {
     ...textPresets.input,
     flex: 1,
@@ -66,5 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.inset,
   },
-  error: { marginTop: spacing.tight },
 });

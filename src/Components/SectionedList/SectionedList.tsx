@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -18,6 +18,8 @@ interface SectionedListProps {
   header?: ReactElement;
   /** Fills the list when no section has a row. */
   emptyState?: ReactElement;
+  /** The list scrolls to its top when this changes, as a search query or filter does. */
+  scrollResetKey?: string;
   addButton?: AddButtonProps;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
@@ -28,12 +30,18 @@ export function SectionedList({
   sections,
   header,
   emptyState,
+  scrollResetKey,
   addButton,
   onRefresh,
   onEndReached,
 }: SectionedListProps): ReactElement {
   const rows = useMemo(() => sections.flat(), [sections]);
   const refreshControl = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   return (
     <View style={styles.container}>
@@ -44,6 +52,7 @@ export function SectionedList({
         </ScrollBody>
       ) : (
         <FlashList
+          ref={listRef}
           data={rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}

@@ -19,6 +19,8 @@ interface SectionOptions<Item> extends Partial<SectionHeaderProps> {
   renderItem: (item: Item) => ReactElement;
   /** Shown under the title when `items` is empty. Without it, an empty section is omitted. */
   emptyText?: string;
+  /** Shown after the items, and in preference to `emptyText`. */
+  footerText?: string;
 }
 
 /** Builds a section of a `SectionedList`. Each section has its own item type. */
@@ -29,6 +31,7 @@ export function createSection<Item extends { id: string }>({
   items,
   renderItem,
   emptyText,
+  footerText,
 }: SectionOptions<Item>): ListSection {
   const rows: ListRow[] = items.map(item => ({
     key: `${key}:${item.id}`,
@@ -36,11 +39,12 @@ export function createSection<Item extends { id: string }>({
     render: () => <View style={styles.row}>{renderItem(item)}</View>,
   }));
 
-  if (rows.length === 0 && emptyText !== undefined) {
+  const message = footerText ?? (items.length === 0 ? emptyText : undefined);
+  if (message !== undefined) {
     rows.push({
-      key: `${key}:empty`,
-      type: 'empty',
-      render: () => <Text style={[styles.row, styles.emptyText]}>{emptyText}</Text>,
+      key: `${key}:message`,
+      type: 'message',
+      render: () => <Text style={[styles.row, styles.message]}>{message}</Text>,
     });
   }
   if (rows.length > 0 && title !== undefined) {
@@ -55,5 +59,5 @@ export function createSection<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.gap },
-  emptyText: { ...textPresets.body, color: palette.mutedText },
+  message: { ...textPresets.body, color: palette.mutedText },
 });

@@ -1,0 +1,150 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { Button } from '../Components/Button';
+import { ConfirmSheet } from '../Components/ConfirmSheet';
+import { ConflictSheet } from '../Components/ConflictSheet';
+import { Screen } from '../Components/Screen';
+import { EmptyState, QueryFallback } from '../Components/screen-states';
+import { createSection } from '../Components/SectionedList/list-sections';
+import { SectionedList } from '../Components/SectionedList/SectionedList';
+import { showSaveFailure, showToast } from '../Components/toasts';
+import { formatCount } from '../Formatting/text';
+import type { TabStackScreenProps } from '../route-params';
+import { useSyncNowMutation } from '../State/download-endpoints';
+import { useAppSelector } from '../State/hooks';
+import type { PendingActionSummary } from '../State/pending-action-summaries';
+import {
+  useDiscardActionMutation,
+  useDismissNoticeMutation,
+  useGetNoticesQuery,
+  useGetPendingActionsQuery,
+  useResolveConflictMutation,
+  useRetryActionMutation,
+} from '../State/queue-endpoints';
+import { selectSyncStatus } from '../State/sync-slice';
+import { spacing, textPresets } from '../theme';
+import { ActionCard, describeLastSync, NoticeCard } from './sync-cards';
+
+export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactElement {
+  const { lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const actionsQuery = useGetPendingActionsQuery();
+  const actions = actionsQuery.data;
+  const notices = useGetNoticesQuery().data;
+  const [retryAction] = useRetryActionMutation();
+  const [dismissNotice] = useDismissNoticeMutation();
+  const [selectedActionId, setSelectedActionId] = useState<string | null>(null);
+  const selectedAction = actions?.find(action => action.id === selectedActionId);
+
+  const sections = useMemo(() => {
+    function renderAction(action: PendingActionSummary): ReactElement {
+      return (
+        <ActionCard
+          action={action}
+          onRetry={() => void retryAction(action.id).unwrap().catch(showSaveFailure)}
+          onDiscard={() => setSelectedActionId(action.id)}
+          onReviewConflict={() => setSelectedActionId(action.id)}
+        />
+      );
+    }
+    return [
+      createSection({
+        key: 'stopped',
+        items: actions?.filter(action => action.status !== 'waiting') ?? [],
+        renderItem: renderAction,
+      }),
+      createSection({
+        key: 'notices',
+        items: notices ?? [],
+        renderItem: notice => (
+          <NoticeCard
+            notice={notice}
+            onDismiss={() => void dismissNotice(notice.id).unwrap().catch(showSaveFailure)}
+          />
+        ),
+      }),
+      createSection({
+        key: 'waiting',
+        items: actions?.filter(action => action.status === 'waiting') ?? [],
+        renderItem: renderAction,
+      }),
+    ];
+  }, [actions, notices, retryAction, dismissNotice]);
+
+  return (
+    <Screen title="Sync" onBack={() => navigation.goBack()} footer={<SyncNowButton />}>
+      <SectionedList
+        sections={sections}
+        header={<Text style={styles.lastSync}>{describeLastSync(lastSyncedAt)}</Text>}
+        emptyState={
+          actions ? (
+            <EmptyState
+              icon="cloud-check-outline"
+              title="No changes waiting"
+              message="Everything you did on this phone has reached your team."
+            />
+          ) : (
+            <QueryFallback query={actionsQuery} />
+          )
+        }
+      />
+      {selectedAction && (
+        <DecisionSheet action={selectedAction} onClose={() => setSelectedActionId(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function SyncNowButton(): ReactElement {
+  const [syncNow, { isLoading }] = useSyncNowMutation();
+
+  async function runSync(): Promise<void> {
+    const { data: failure } = await syncNow();
+    if (failure?.kind === 'unreachable') {
+      showToast('error', 'No connection. Lapel will sync when it returns.');
+    } else if (failure) {
+      showToast('error', "Sync didn't finish. Lapel will keep trying.");
+    }
+  }
+
+  return <Button label="Sync now" isBusy={isLoading} onPress={() => void runSync()} />;
+}
+
+interface DecisionSheetProps {
+  action: PendingActionSummary;
+  onClose: () => void;
+}
+
+/** Asks which value to keep for a conflict, or confirms discarding a flagged action. */
+function DecisionSheet({ action, onClose }: DecisionSheetProps): ReactElement | null {
+  const [resolveConflict] = useResolveConflictMutation();
+  const [discardAction] = useDiscardActionMutation();
+
+  if (action.status !== 'flagged') {
+    return (
+      <ConflictSheet
+        edit={action}
+        onResolve={resolution => resolveConflict(resolution).unwrap()}
+        onClose={onClose}
+      />
+    );
+  }
+  const dependentText =
+    action.dependentCount > 0 ? ` and ${formatCount(action.dependentCount, 'related change')}` : '';
+  return (
+    <ConfirmSheet
+      title="Discard this change?"
+      message={`“${action.title}”${dependentText} will be deleted from this phone. This can't be undone.`}
+      confirmLabel="Discard change"
+      onConfirm={() => {
+        onClose();
+        discardAction(action.id).unwrap().catch(showSaveFailure);
+      }}
+      onCancel={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  lastSync: { ...textPresets.detail, paddingBottom: spacing.inset, textAlign: 'center' },
+});

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastHost } from '../Components/toasts';
+import { palette } from '../theme';
+import { SyncBanner } from './SyncBanner';
+
+/** Keeps every screen below the status bar and the banner, and above the keyboard. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+
+  return (
+    // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        <SyncBanner />
+        {children}
+      </View>
+      <ToastHost />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: palette.background },
+});
