@@ -1,4 +1,5 @@
 import type { Failure } from '../Api/failure';
+import { CONTACT_FIELD_LABELS } from '../Formatting/contact-labels';
 import { formatDueDate } from '../Formatting/dates';
 import { formatContactName } from '../Formatting/names';
 import type { SqlExecutor } from '../Services/sqlite';
@@ -6,7 +7,6 @@ import { getContactsById } from '../Storage/contacts';
 import {
   type ActionStatus,
   CONTACT_FIELD_NAMES,
-  type ContactFieldName,
   type ContactFields,
   getActionStatus,
   type PendingAction,
@@ -33,15 +33,6 @@ export interface PendingActionSummary
   contactName: string;
 }
 
-const FIELD_LABELS: Record<ContactFieldName, string> = {
-  firstName: 'First name',
-  lastName: 'Last name',
-  company: 'Company',
-  email: 'Email',
-  phone: 'Phone',
-  address: 'Address',
-};
-
 function joinLines(lines: (string | null | undefined | false)[]): string {
   return lines.filter(Boolean).join('\n');
 }
@@ -51,7 +42,7 @@ function describeContactFields(fields: Partial<ContactFields>, blankText?: strin
   return joinLines(
     CONTACT_FIELD_NAMES.filter(name => name in fields).map(name => {
       const text = fields[name] || blankText;
-      return text && `${FIELD_LABELS[name]}: ${text}`;
+      return text && `${CONTACT_FIELD_LABELS[name]}: ${text}`;
     }),
   );
 }

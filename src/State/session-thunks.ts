@@ -14,6 +14,7 @@ import { getDownloadState } from '../Storage/downloads';
 import { readProfile, saveProfile } from '../Storage/profile';
 import { createSyncEngine } from '../Sync/sync-engine';
 import { cacheApi, serverApi } from './base-apis';
+import { createPaymentServices } from './payment-thunks';
 import { profileDownloaded, sessionEnded, sessionStarted } from './session-slice';
 import type { AppThunk } from './store';
 import { syncStatusChanged } from './sync-slice';
@@ -53,7 +54,12 @@ function startSession(database: SqlDatabase, tokens: StoredTokens, profile: Prof
       onStatusChange: changes => dispatch(syncStatusChanged(changes)),
       onRefreshRejected: () => void dispatch(endSession({ isExpired: true })),
     });
-    extra.session = { ...engine, staffUser: profile.staffUser, refreshToken: tokens.refreshToken };
+    extra.session = {
+      ...engine,
+      ...dispatch(createPaymentServices(engine)),
+      staffUser: profile.staffUser,
+      refreshToken: tokens.refreshToken,
+    };
     dispatch(sessionStarted(profile));
     void engine.syncScheduler.syncNow();
   };

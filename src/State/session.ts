@@ -1,9 +1,10 @@
 import type { StaffUser } from '../Api/generated';
 import type { AppServices } from '../Services/app-services';
+import type { PaymentServices } from '../Sync/payments/payment-flow';
 import type { SyncEngine } from '../Sync/sync-engine';
 
 /** The signed-in user's database, API client and queue. They are not serializable, so not state. */
-export interface Session extends SyncEngine {
+export interface Session extends SyncEngine, PaymentServices {
   staffUser: StaffUser;
   refreshToken: string;
 }

@@ -9,6 +9,7 @@ import {
 
 import type { AppServices } from '../Services/app-services';
 import { cacheApi, serverApi } from './base-apis';
+import { paymentSlice } from './payment-slice';
 import type { ThunkExtra } from './session';
 import { sessionEnded, sessionSlice } from './session-slice';
 import { syncSlice } from './sync-slice';
@@ -16,6 +17,7 @@ import { syncSlice } from './sync-slice';
 const reduceSlices = combineReducers({
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
+  payments: paymentSlice.reducer,
   cacheApi: cacheApi.reducer,
   serverApi: serverApi.reducer,
 });

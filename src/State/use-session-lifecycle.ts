@@ -9,7 +9,7 @@ export function useSessionLifecycle(): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    void dispatch(restoreSession());
+    const restoration = dispatch(restoreSession());
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(requestSync());
@@ -17,7 +17,7 @@ export function useSessionLifecycle(): void {
     });
     return () => {
       subscription.remove();
-      void dispatch(closeSession());
+      void restoration.then(() => dispatch(closeSession()));
     };
   }, [dispatch]);
 }

@@ -31,7 +31,8 @@ function applyAction(contactsById: Map<string, LocalContact>, action: ContactAct
   if (action.kind === 'contactCreate' && contact === undefined) {
     contactsById.set(contactId, buildNewContact(contactId, action.payload.fields));
   } else if (action.kind === 'contactEdit' && contact !== undefined) {
-    const edited = { ...contact, ...action.payload.changes };
+    // The edit may hide a colleague's newer value, so a further edit must not claim that version.
+    const edited = { ...contact, ...action.payload.changes, updatedAt: action.payload.updatedAt };
     contactsById.set(contactId, { ...edited, searchText: buildContactSearchText(edited) });
   }
 }

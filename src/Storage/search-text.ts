@@ -1,8 +1,10 @@
 // These rules mirror server/src/contacts/search-text.ts; tests/sync checks that the two agree.
 
 import type { Contact, Registration } from '../Api/generated';
+import { cleanText } from '../Formatting/text';
 
 const MAX_SEARCH_TEXT_LENGTH = 800;
+const MAX_QUERY_LENGTH = 254;
 
 const APOSTROPHES = /['‘’ʻʼ`´]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
@@ -61,9 +63,14 @@ export function buildRegistrationSearchText(
   return joinFields([registration.name, registration.company ?? ''].map(normalizeText));
 }
 
+/** Returns the part of a typed or pasted query that the cache and the server both search for. */
+export function cleanQuery(query: string): string {
+  return cleanText(query.slice(0, MAX_QUERY_LENGTH));
+}
+
 /** A record matches `query` if every returned word is a substring of its search text. */
 export function splitSearchWords(query: string): string[] {
-  return normalizeText(query)
+  return normalizeText(cleanQuery(query))
     .split(/\s+/)
     .map(word => (PHONE_NUMBER.test(word) ? getNationalDigits(word) : word))
     .filter(Boolean);

@@ -1,7 +1,6 @@
 import type { ApiClient } from '../Api/client';
 import { classifyFailure, type Failure, isTransientFailure } from '../Api/failure';
-import type { Contact } from '../Api/generated';
-import { zCheckInConflict, zEditConflict } from '../Api/generated/zod.gen';
+import type { CheckInConflict, Contact, EditConflict } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
 import type { ObservedTable } from '../Storage/database';
 import { type CheckInRefusal, insertNotice } from '../Storage/notices';
@@ -18,19 +17,19 @@ export type ActionOutcome =
   | { status: 'failed'; failure: Failure };
 
 function interpretFailure(action: PendingAction, failure: Failure): ActionOutcome {
-  if (failure.kind !== 'response') {
+  if (failure.kind !== 'response' || failure.status !== 409 || failure.code === null) {
     return { status: 'failed', failure };
   }
   // Only this action knows the id, so an earlier replay succeeded and its idempotency key expired.
   if (failure.code === 'duplicate_id') {
     return { status: 'applied', records: {} };
   }
-  const refusal = zCheckInConflict.safeParse(failure.body).data;
-  if (action.kind === 'checkIn' && refusal !== undefined) {
-    return { status: 'refused', code: refusal.code, registration: refusal.registration };
+  if (action.kind === 'checkIn') {
+    const { code, registration } = failure.body as CheckInConflict;
+    return { status: 'refused', code, registration };
   }
-  const contact = zEditConflict.safeParse(failure.body).data?.contact;
-  if (action.kind === 'contactEdit' && contact !== undefined) {
+  if (action.kind === 'contactEdit') {
+    const { contact } = failure.body as EditConflict;
     return { status: 'conflict', contact, conflicts: findConflicts(action.payload, contact) };
   }
   return { status: 'failed', failure };

@@ -6,11 +6,11 @@ import {
   listContactTransactions,
   searchContacts,
 } from '../Api/generated';
-import { cleanText } from '../Formatting/text';
 import { deleteUnlistedRecords } from '../Storage/cached-records';
 import { completeDownload } from '../Storage/downloads';
 import { listPendingActions } from '../Storage/pending-actions';
 import { saveRecords } from '../Storage/save-records';
+import { cleanQuery } from '../Storage/search-text';
 import { storeRecords, type SyncContext, updateCache } from './cache-updates';
 import { downloadChangeFeed } from './change-feed';
 
@@ -28,7 +28,10 @@ export function downloadContactChanges(
 
 /** Caches the server's matches for `query`, which merges them into the cached search results. */
 export async function downloadContactMatches(context: SyncContext, query: string): Promise<void> {
-  const { data } = await searchContacts({ client: context.client, query: { q: cleanText(query) } });
+  const { data } = await searchContacts({
+    client: context.client,
+    query: { q: cleanQuery(query) },
+  });
   await storeRecords(context, { contacts: data.items });
 }
 

@@ -1,4 +1,5 @@
-import { isToday, isTomorrow } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
 
 import { type Event, listEvents, listRaffleDraws, listRegistrationChanges } from '../Api/generated';
 import { saveRecords } from '../Storage/save-records';

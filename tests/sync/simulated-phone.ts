@@ -107,10 +107,12 @@ export class SimulatedPhone {
     return this.store.dispatch(initiate({ ...BLANK_CONTACT, ...fields })).unwrap();
   }
 
+  /** Resolves to the contact as the user saw it before the edit. */
   async editContact(contactId: string, values: Partial<ContactFields>) {
     const original = await this.readContact(contactId);
     const { initiate } = contactApi.endpoints.editContact;
     await this.store.dispatch(initiate({ original, values })).unwrap();
+    return original;
   }
 
   addNote(contactId: string, body: string) {
