@@ -1,20 +1,49 @@
 // `npm run dev`: starts the API server, then Metro and the browser preview.
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
 import { concurrently, type ConcurrentlyResult } from 'concurrently';
 
-import { DEV_PORTS } from './dev-ports.mts';
+import { DEV_PORTS, getLoopbackUrl } from './dev-ports.mts';
 
 const POLL_INTERVAL_MS = 200;
-const PREVIEW_URL = `http://127.0.0.1:${DEV_PORTS.preview}`;
 
 const processes: ConcurrentlyResult[] = [];
 let isStopping = false;
 
+function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+async function checkPortAvailable(port: number): Promise<boolean> {
+  const server = createServer();
+  try {
+    await once(server.listen(port, '127.0.0.1'), 'listening');
+    await once(server.close(), 'close');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function stopProcesses(): void {
-  isStopping = true;
-  processes.flatMap(({ commands }) => commands).forEach(command => command.kill());
+  if (!isStopping) {
+    isStopping = true;
+    processes.flatMap(({ commands }) => commands).forEach(command => command.kill());
+  }
+}
+
+/** npm forwards SIGTERM only to its script shell, and dash exits without forwarding it. */
+function stopWhenParentExits(): void {
+  const parentId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentId) {
+      stopProcesses();
+    }
+  }, POLL_INTERVAL_MS).unref();
 }
 
 /** When any process exits, the others are stopped. */
@@ -44,17 +73,25 @@ async function waitForResponse(url: string): Promise<boolean> {
 }
 
 if (!existsSync('server/node_modules')) {
-  console.error('The server\'s packages are missing: run "npm ci --prefix server" first.');
-  process.exit(1);
+  exitWithMessage('The server\'s packages are missing: run "npm ci --prefix server" first.');
+}
+for (const { variable, port } of Object.values(DEV_PORTS)) {
+  if (!(await checkPortAvailable(port))) {
+    exitWithMessage(
+      `Cannot listen on port ${port}: stop the program that uses it, or set ${variable} to a free port.`,
+    );
+  }
 }
 
+stopWhenParentExits();
 // The server starts alone, so that its database error is not buried under the bundlers' output.
 startProcess('npm run dev --silent --prefix server');
-if (await waitForResponse(`http://127.0.0.1:${DEV_PORTS.api}/health`)) {
-  startProcess(`npm start --silent -- --no-interactive --port ${DEV_PORTS.metro}`);
+if (await waitForResponse(`${getLoopbackUrl(DEV_PORTS.api)}/health`)) {
+  startProcess(`npm start --silent -- --no-interactive --port ${DEV_PORTS.metro.port}`);
   startProcess('npm run preview --silent -- --logLevel warn');
-  const metroStatusUrl = `http://127.0.0.1:${DEV_PORTS.metro}/status`;
-  if ((await waitForResponse(metroStatusUrl)) && (await waitForResponse(PREVIEW_URL))) {
-    console.log(`\nOpen ${PREVIEW_URL} and sign in with a test login above. Ctrl-C stops Lapel.\n`);
+  const metroStatusUrl = `${getLoopbackUrl(DEV_PORTS.metro)}/status`;
+  const previewUrl = getLoopbackUrl(DEV_PORTS.preview);
+  if ((await waitForResponse(metroStatusUrl)) && (await waitForResponse(previewUrl))) {
+    console.log(`\nOpen ${previewUrl} and sign in with a test login above. Ctrl-C stops Lapel.\n`);
   }
 }

@@ -1,13 +1,12 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, type ProxyOptions } from 'vite';
 
-import { DEV_PORTS } from '../dev-ports.mts';
+import { DEV_PORTS, getLoopbackUrl } from '../dev-ports.mts';
 
 /** Libraries ship their browser implementations as `.web.js` files beside the native ones. */
 const EXTENSIONS = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-function createProxy(prefix: string, port: number): Record<string, ProxyOptions> {
-  const target = `http://127.0.0.1:${port}`;
+function createProxy(prefix: string, target: string): Record<string, ProxyOptions> {
   return { [`${prefix}/`]: { target, rewrite: path => path.slice(prefix.length) } };
 }
 
@@ -29,12 +28,12 @@ export default defineConfig(({ mode }) => ({
   },
   server: {
     host: '127.0.0.1',
-    port: DEV_PORTS.preview,
+    port: DEV_PORTS.preview.port,
     strictPort: true,
     proxy: {
-      ...createProxy('/api', DEV_PORTS.api),
-      ...createProxy('/stripe-simulator', DEV_PORTS.stripeSimulator),
+      ...createProxy('/api', getLoopbackUrl(DEV_PORTS.api)),
+      ...createProxy('/stripe-simulator', getLoopbackUrl(DEV_PORTS.stripeSimulator)),
     },
   },
-  preview: { port: DEV_PORTS.preview },
+  preview: { port: DEV_PORTS.preview.port },
 }));
