@@ -129,8 +129,8 @@ export class FakeCardTerminal implements CardTerminal {
   async connectReader(serialNumber: string): Promise<CardReader> {
     await this.beginConnection();
     const reader = this.readersInRange.find(candidate => candidate.serialNumber === serialNumber);
-    if (reader === undefined || !this.isDiscovering) {
-      throw new TerminalError('reader_not_found', `No running scan found reader ${serialNumber}`);
+    if (reader === undefined) {
+      throw new TerminalError('reader_not_found', `No reader has serialNumber ${serialNumber}`);
     }
     if (reader.update === 'required') {
       await this.runUpdate(reader);

@@ -43,6 +43,15 @@ export function formatTender({ method, cardBrand, last4, checkNumber }: PaymentD
   return last4 ? `${brandName} •••• ${last4}` : brandName;
 }
 
+/** Formats as `$40.00 from Ana Ruiz`, or as `$40.00` without a payer. */
+export function formatAmountAndPayer(payment: {
+  amountCents: number;
+  payerName: string | null;
+}): string {
+  const amountText = formatCents(payment.amountCents);
+  return payment.payerName === null ? amountText : `${amountText} from ${payment.payerName}`;
+}
+
 /** Returns the total of `transactions` less their refunds. */
 export function sumNetCents(transactions: TransactionAmounts[]): number {
   return transactions.reduce(

@@ -6,8 +6,8 @@ import {
 import { joinDetails } from '../Formatting/text';
 import { getMethodStatus } from '../Sync/payments/reader-state';
 import { useAppSelector } from './hooks';
-import { useDownloadDayTransactionsQuery, useGetDayTransactionsQuery } from './payment-endpoints';
 import { selectReader } from './payment-slice';
+import { useDayTransactions } from './use-day-transactions';
 
 const READER_STATUS_LABELS = {
   disconnected: 'Not connected',
@@ -18,9 +18,11 @@ const READER_STATUS_LABELS = {
 
 /** Returns text such as `12 payments · $640.00`. */
 export function useTodaysPaymentsSummary(today: string): string {
-  useDownloadDayTransactionsQuery(today);
-  const { data: transactions = [] } = useGetDayTransactionsQuery(today);
-  return transactions.length === 0 ? 'No payments yet' : formatTransactionTotal(transactions);
+  const { transactions, status } = useDayTransactions(today);
+  if (transactions.length > 0) {
+    return formatTransactionTotal(transactions);
+  }
+  return status === 'ready' ? 'No payments yet' : 'Totals by method';
 }
 
 /** Returns text such as `Connected · 82% battery`. */

@@ -10,11 +10,12 @@ import { storeRecords } from '../cache-updates';
 import type { SyncEngine } from '../sync-engine';
 import { captureCardPayment, collectCardPayment } from './card-payment';
 import { downloadLinkedRecords } from './payment-downloads';
-import type {
-  PaymentOutcome,
-  ProblemCode,
-  ProgressListener,
-  ProgressStatus,
+import {
+  isCancelable,
+  type PaymentOutcome,
+  type ProblemCode,
+  type ProgressListener,
+  type ProgressStatus,
 } from './payment-outcome';
 import type { PaymentReconciler, ReconciledPayment } from './payment-reconciler';
 import { requestCancellation, requestTransaction } from './payment-requests';
@@ -111,12 +112,12 @@ export class PaymentFlow {
 
   /** Returns to the amount form, unless the card has already been read. */
   cancelCollection(): void {
-    if (this.step?.status === 'preparing' || this.step?.status === 'collecting') {
+    if (this.step !== null && isCancelable(this.step.status)) {
       this.collection.abort();
     }
   }
 
-  changeMethod(): void {
+  returnToForm(): void {
     if (this.step?.status === 'notCharged') {
       this.setStep(null);
     }

@@ -58,6 +58,11 @@ const REFUSAL_CODES = new Set<ErrorCode | null>([
   'duplicate_id',
 ]);
 
+/** Returns whether no card has been read yet, so that stopping cannot leave a charge behind. */
+export function isCancelable(status: ProgressStatus | PaymentOutcome['status']): boolean {
+  return status === 'preparing' || status === 'collecting';
+}
+
 export function getErrorCode(error: unknown): ErrorCode | null {
   const failure = classifyFailure(error);
   return failure.kind === 'response' ? failure.code : null;

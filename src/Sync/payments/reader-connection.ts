@@ -75,7 +75,7 @@ export class ReaderConnection {
     });
   }
 
-  /** Fills `discoveredReaders` until the scan ends, because iOS connects only during a scan. */
+  /** Lists the readers in range in `discoveredReaders`, and resolves when the scan ends. */
   async scanForReaders(): Promise<void> {
     this.readerSearch.abort();
     // The promise is wrapped so that pairReader and stopScan can run during the scan.

@@ -118,7 +118,7 @@ export class StripeCardTerminal implements CardTerminal {
   }
 
   async discoverReaders(): Promise<void> {
-    // On iOS the scan lasts until connectReader ends, firmware update included, so it has no timeout.
+    // The caller ends the scan, because the SDK's timeout could elapse during connectReader.
     const discovery = this.sdk.discoverReaders({ discoveryMethod: 'bluetoothScan' });
     this.discovery = discovery;
     const { error } = await discovery;

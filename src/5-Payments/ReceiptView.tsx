@@ -1,0 +1,116 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard, StyleSheet, Text, View } from 'react-native';
+
+import type { Transaction } from '../Api/generated';
+import { Button } from '../Components/Button';
+import { ErrorText } from '../Components/ErrorText';
+import { FieldForm } from '../Components/FieldForm/FieldForm';
+import { Icon } from '../Components/Icon';
+import { Screen } from '../Components/Screen';
+import { ScrollBody } from '../Components/ScrollBody';
+import { describePurchase } from '../Components/TransactionCard';
+import { UnsavedChangesGuard } from '../Components/UnsavedChangesGuard';
+import { formatDate, formatTime } from '../Formatting/dates';
+import { formatCents } from '../Formatting/money';
+import { formatTender } from '../Formatting/payments';
+import { cleanText } from '../Formatting/text';
+import { useSendReceiptMutation } from '../State/payment-endpoints';
+import { isCardMethod } from '../Sync/payments/reader-state';
+import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
+import { type DetailRow, DetailsCard, LargeAmount } from './payment-cards';
+import { RECEIPT_FIELDS, type ReceiptValues } from './payment-fields';
+
+function getDetailRows(transaction: Transaction): DetailRow[] {
+  const { method, createdAt, invoiceBalanceCents, refundedCents } = transaction;
+  return [
+    { label: isCardMethod(method) ? 'Card' : 'Method', value: formatTender(transaction) },
+    { label: 'Time', value: `${formatDate(createdAt)}, ${formatTime(createdAt)}` },
+    { label: 'For', value: describePurchase(transaction) },
+    { label: 'Refunded', value: refundedCents > 0 ? formatCents(refundedCents) : null },
+    {
+      label: 'Remaining',
+      value: invoiceBalanceCents === null ? null : formatCents(invoiceBalanceCents),
+    },
+  ];
+}
+
+function describePayer({ status, contactName }: Transaction): string {
+  if (status === 'refunded') {
+    return contactName ? `Refunded to ${contactName}` : 'Refunded in full';
+  }
+  return contactName ? `Paid by ${contactName}` : 'Paid';
+}
+
+interface ReceiptViewProps {
+  transaction: Transaction;
+  onDone: () => void;
+  /** A notice above the receipt. */
+  children?: ReactNode;
+}
+
+export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps): ReactElement {
+  const [sendReceipt, sending] = useSendReceiptMutation();
+  const form = useForm<ReceiptValues>({
+    defaultValues: { email: transaction.receiptEmail ?? transaction.contactEmail ?? '' },
+  });
+  const sentMessage = sending.isSuccess ? `Receipt sent to ${sending.originalArgs?.email}` : null;
+  const announcement =
+    sentMessage ?? `${formatCents(transaction.amountCents)}. ${describePayer(transaction)}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  const submitForm = form.handleSubmit(async values => {
+    Keyboard.dismiss();
+    const { error } = await sendReceipt({ transaction, email: cleanText(values.email) });
+    if (error === undefined) {
+      form.reset(values);
+    }
+  });
+
+  return (
+    <Screen
+      title="Receipt"
+      footer={
+        <>
+          {sending.isError && <ErrorText message="Receipt not sent" style={styles.failedMessage} />}
+          {sentMessage !== null && (
+            <Text maxFontSizeMultiplier={MAX_HEADLINE_SCALE} style={styles.sentMessage}>
+              {sentMessage}
+            </Text>
+          )}
+          <Button
+            label={sending.isError ? 'Retry' : 'Send'}
+            isBusy={sending.isLoading}
+            onPress={() => void submitForm()}
+          />
+          <Button label="Done" kind="outline" onPress={onDone} />
+        </>
+      }
+    >
+      <ScrollBody>
+        {children}
+        <View style={styles.summary}>
+          {transaction.status === 'refunded' ? (
+            <Icon name="cash-refund" size={72} color={palette.warning} />
+          ) : (
+            <Icon name="check-circle" size={72} color={palette.success} />
+          )}
+          <LargeAmount amountCents={transaction.amountCents} />
+          <Text style={styles.payer}>{describePayer(transaction)}</Text>
+        </View>
+        <DetailsCard rows={getDetailRows(transaction)} />
+        <FieldForm form={form} fields={RECEIPT_FIELDS} onSubmit={() => void submitForm()} />
+      </ScrollBody>
+      <UnsavedChangesGuard isActive={form.formState.isDirty} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', paddingBottom: spacing.gap },
+  payer: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
+  failedMessage: { ...textPresets.bodyBold, color: palette.error, textAlign: 'center' },
+  sentMessage: { ...textPresets.bodyBold, color: palette.success, textAlign: 'center' },
+});
