@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 
-import { EmptyState, ErrorState, LoadingState } from '../Components/screen-states';
+import { EmptyState, LoadingState, QueryFallback } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SearchPill } from '../Components/SectionedList/SearchPill';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
@@ -26,25 +26,23 @@ export const AttendeeList = memo(function AttendeeList({
   const [searchText, setSearchText] = useState('');
   const query = cleanText(searchText);
   const hasPollFailed = useRegistrationPolling(eventId);
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useSearchAttendeesInfiniteQuery({
-    eventId,
-    query,
-  });
+  const search = useSearchAttendeesInfiniteQuery({ eventId, query });
+  const pages = search.data?.pages;
 
   const sections = useMemo(
     () => [
       createSection({
         key: 'attendees',
-        items: data?.pages.flat() ?? [],
+        items: pages?.flat() ?? [],
         renderItem: attendee => <AttendeeCard attendee={attendee} onPress={onSelect} />,
       }),
     ],
-    [data, onSelect],
+    [pages, onSelect],
   );
 
   function renderEmptyState(): ReactElement {
-    if (isError) {
-      return <ErrorState onRetry={() => void refetch()} />;
+    if (search.isError || pages === undefined) {
+      return <QueryFallback query={search} />;
     }
     if (!isDownloaded && hasPollFailed) {
       return (
@@ -54,7 +52,7 @@ export const AttendeeList = memo(function AttendeeList({
         />
       );
     }
-    if (!isDownloaded || data === undefined) {
+    if (!isDownloaded) {
       return <LoadingState />;
     }
     return (
@@ -77,7 +75,7 @@ export const AttendeeList = memo(function AttendeeList({
         sections={sections}
         scrollResetKey={query}
         emptyState={renderEmptyState()}
-        onEndReached={hasNextPage ? () => void fetchNextPage() : undefined}
+        onEndReached={search.hasNextPage ? () => void search.fetchNextPage() : undefined}
       />
     </>
   );

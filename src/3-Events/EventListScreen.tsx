@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import type { Event } from '../Api/generated';
 import { EventCard } from '../Components/EventCard';
 import { Screen } from '../Components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../Components/screen-states';
+import { EmptyState, FirstSyncState, QueryFallback } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { useToday } from '../Components/use-today';
@@ -12,7 +13,8 @@ import { toLocalDate } from '../Formatting/dates';
 import type { TabStackScreenProps } from '../route-params';
 import { useDownloadEventsQuery } from '../State/download-endpoints';
 import { useGetEventsQuery } from '../State/event-endpoints';
-import { useIsScreenActive } from './use-is-screen-active';
+import { useAppSelector } from '../State/hooks';
+import { selectSyncStatus } from '../State/sync-slice';
 
 function getStartDate(event: Event): string {
   return toLocalDate(parseISO(event.startsAt));
@@ -20,9 +22,11 @@ function getStartDate(event: Event): string {
 
 export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>): ReactElement {
   const today = useToday();
-  const { data: events, isError, refetch } = useGetEventsQuery();
+  const { lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const eventsQuery = useGetEventsQuery();
+  const events = eventsQuery.data;
   // Each return to the screen downloads the counts again.
-  const download = useDownloadEventsQuery(undefined, { skip: !useIsScreenActive() });
+  const download = useDownloadEventsQuery(undefined, { skip: !useIsFocused() });
 
   const openEvent = useCallback(
     (event: Event) => navigation.navigate('CheckIn', { eventId: event.id }),
@@ -55,20 +59,12 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
   }, [events, today, openEvent]);
 
   function renderEmptyState(): ReactElement {
-    if (isError) {
-      return <ErrorState onRetry={() => void refetch()} />;
+    if (events === undefined) {
+      return <QueryFallback query={eventsQuery} />;
     }
-    if (events === undefined || download.isLoading) {
-      return <LoadingState />;
-    }
-    if (download.isError) {
+    if (lastSyncedAt === null && !download.isSuccess) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          title="No events on this phone"
-          message="Connect to the internet to download them."
-          action={{ label: 'Try again', onPress: () => void download.refetch() }}
-        />
+        <FirstSyncState isSyncing={download.isFetching} onRetry={() => void download.refetch()} />
       );
     }
     return (

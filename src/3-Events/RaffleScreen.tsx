@@ -11,7 +11,7 @@ import { ErrorState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { SwitchRow } from '../Components/SwitchRow';
-import { SAVE_FAILED_MESSAGE, showToast } from '../Components/toasts';
+import { showSaveFailure } from '../Components/toasts';
 import { useKeepAwake } from '../Components/use-keep-awake';
 import { formatTime } from '../Formatting/dates';
 import { formatNumber, joinDetails } from '../Formatting/text';
@@ -67,7 +67,7 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
   async function drawWinner(): Promise<void> {
     const { data: result, error } = await requestDraw(options);
     if (error) {
-      showToast('error', SAVE_FAILED_MESSAGE);
+      showSaveFailure();
       return;
     }
     haptics.playHaptic(result ? 'success' : 'warning');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Icon, type IconName } from '../Components/Icon';
+import { SplitRow } from '../Components/SplitRow';
 import { TextButton } from '../Components/TextButton';
 import { MAX_HEADLINE_SCALE, palette, radii, spacing, textPresets } from '../theme';
 import type { ResultMessage, ResultTone } from './result-messages';
@@ -40,14 +41,19 @@ export function ResultCard({ message, action, onOpenContact }: ResultCardProps):
         {action && <TextButton {...action} labelStyle={styles.link} />}
       </View>
       {message.alerts.map(({ contactId, text }) => (
-        <View key={contactId} style={[styles.row, styles.alert]}>
-          <Text style={[styles.detail, styles.alertText]}>{text}</Text>
-          <TextButton
-            label="Open record"
-            labelStyle={styles.link}
-            onPress={() => onOpenContact(contactId)}
-          />
-        </View>
+        <SplitRow
+          key={contactId}
+          style={styles.alert}
+          trailing={
+            <TextButton
+              label="Open record"
+              labelStyle={styles.link}
+              onPress={() => onOpenContact(contactId)}
+            />
+          }
+        >
+          <Text style={styles.detail}>{text}</Text>
+        </SplitRow>
       ))}
     </View>
   );
@@ -60,10 +66,5 @@ const styles = StyleSheet.create({
   title: { ...textPresets.cardTitle, color: palette.textOnFill },
   detail: { ...textPresets.body, color: palette.textOnFill },
   link: { color: palette.textOnFill, textDecorationLine: 'underline' },
-  alert: {
-    flexWrap: 'wrap',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: palette.scrim,
-  },
-  alertText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: spacing.tight },
+  alert: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.scrim },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { Card } from '../Components/Card';
-import { Icon } from '../Components/Icon';
+import { RadioCard } from '../Components/RadioCard';
 import { RowContent } from '../Components/RowCard';
 import { formatCents } from '../Formatting/money';
-import { palette, spacing, statePresets, textPresets } from '../theme';
+import { spacing, textPresets } from '../theme';
 import type { PricedTicketType } from './walk-up-fields';
 
 interface TicketTypePickerProps {
@@ -23,25 +22,16 @@ export function TicketTypePicker({
     <View role="radiogroup" aria-label="Ticket type" style={styles.group}>
       <Text style={textPresets.fieldLabel}>Ticket type</Text>
       {ticketTypes.map(({ id, name, priceCents }) => (
-        <Pressable
-          key={id}
-          role="radio"
-          aria-checked={id === selectedId}
-          onPress={() => onSelect(id)}
-          style={({ pressed }) => pressed && statePresets.pressed}
-        >
-          <Card style={[styles.option, id === selectedId && styles.selectedOption]}>
-            <RowContent
-              title={name}
-              leading={<Icon name={id === selectedId ? 'radiobox-marked' : 'radiobox-blank'} />}
-              trailing={
-                <Text style={textPresets.bodyBold}>
-                  {priceCents === 0 ? 'Free' : formatCents(priceCents)}
-                </Text>
-              }
-            />
-          </Card>
-        </Pressable>
+        <RadioCard key={id} isSelected={id === selectedId} onSelect={() => onSelect(id)}>
+          <RowContent
+            title={name}
+            trailing={
+              <Text style={textPresets.bodyBold}>
+                {priceCents === 0 ? 'Free' : formatCents(priceCents)}
+              </Text>
+            }
+          />
+        </RadioCard>
       ))}
     </View>
   );
@@ -49,6 +39,4 @@ export function TicketTypePicker({
 
 const styles = StyleSheet.create({
   group: { gap: spacing.gap },
-  option: { borderWidth: 1, borderColor: palette.card },
-  selectedOption: { borderColor: palette.accent },
 });

@@ -6,6 +6,7 @@ import { Button } from '../Components/Button';
 import { ContactPicker } from '../Components/ContactPicker';
 import { ErrorText } from '../Components/ErrorText';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
+import { useSubmitForm } from '../Components/FieldForm/use-submit-form';
 import { Screen } from '../Components/Screen';
 import { EmptyState } from '../Components/screen-states';
 import { ScrollBody } from '../Components/ScrollBody';
@@ -75,7 +76,7 @@ function WalkUpForm({
     }
   }
 
-  async function submitWalkUp(values: WalkUpValues): Promise<void> {
+  const submitForm = useSubmitForm(form, async values => {
     if (ticketType === undefined) {
       return;
     }
@@ -95,7 +96,7 @@ function WalkUpForm({
     if (isPaymentDue) {
       navigation.navigate('PaymentAmount', { kind: 'registration', eventId, registrationId });
     }
-  }
+  });
 
   function getFooterError(): string | null {
     if (isSubmitted && ticketType === undefined) {
@@ -133,7 +134,7 @@ function WalkUpForm({
             label={isPaid ? 'Continue to payment' : 'Register and check in'}
             isDisabled={isBlockedOffline}
             isBusy={isSubmitting}
-            onPress={() => void form.handleSubmit(submitWalkUp)()}
+            onPress={submitForm}
           />
         </>
       }

@@ -9,6 +9,7 @@ import { Chip } from '../Components/Chip';
 import { Icon, type IconName } from '../Components/Icon';
 import { ProgressBar } from '../Components/ProgressBar';
 import { RowContent } from '../Components/RowCard';
+import { SplitRow } from '../Components/SplitRow';
 import { TextButton } from '../Components/TextButton';
 import { formatTime } from '../Formatting/dates';
 import { formatNumber } from '../Formatting/text';
@@ -107,10 +108,9 @@ export function MessageCard({ icon, message, action }: MessageCardProps): ReactE
   return (
     <Card style={styles.messageCard}>
       <Icon name={icon} color={palette.warning} />
-      <View style={styles.messageBody}>
+      <SplitRow style={styles.messageBody} trailing={action && <TextButton {...action} />}>
         <Text style={styles.message}>{message}</Text>
-        {action && <TextButton {...action} />}
-      </View>
+      </SplitRow>
     </Card>
   );
 }
@@ -126,18 +126,6 @@ const styles = StyleSheet.create({
     gap: spacing.inset,
     paddingVertical: 0,
   },
-  messageBody: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.gap,
-  },
-  message: {
-    ...textPresets.body,
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '55%',
-    paddingVertical: spacing.inset,
-  },
+  messageBody: { flex: 1, rowGap: 0 },
+  message: { ...textPresets.body, paddingVertical: spacing.inset },
 });

@@ -4,7 +4,7 @@ import {
 } from '../State/download-endpoints';
 import { useIsScreenActive } from './use-is-screen-active';
 
-export const POLL_INTERVAL_MS = 5000;
+const POLL_INTERVAL_MS = 5000;
 
 /**
  * Downloads other phones' check-ins while the screen is active. Returns whether the latest poll

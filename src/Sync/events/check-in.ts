@@ -11,16 +11,14 @@ import { downloadRegistrations } from '../event-downloads';
 import type { EventSession } from './event-session';
 
 /** How long a result waits for the server, over all of its requests, before the cache decides. */
-export const DECISION_TIMEOUT_MS = 1000;
+const DECISION_TIMEOUT_MS = 1000;
 
 export type ResultAttendee = Omit<Attendee, 'searchText'>;
 
-export interface AttendeeResult {
-  /** For `refused`, `attendee.status` is the reason. */
-  kind: 'admitted' | 'refused' | 'undone';
-  attendee: ResultAttendee;
-  alerts: MembershipAlert[];
-}
+/** The reason for a refusal is `attendee.status`. */
+type AttendeeResult =
+  | { kind: 'admitted'; attendee: ResultAttendee; alerts: MembershipAlert[] }
+  | { kind: 'refused' | 'undone'; attendee: ResultAttendee };
 
 export interface UnknownCodeResult {
   kind: 'unknownCode';
@@ -60,10 +58,6 @@ async function buildAdmission(
   return { kind: 'admitted', attendee, alerts };
 }
 
-function buildRefusal(attendee: ResultAttendee): AttendeeResult {
-  return { kind: 'refused', attendee, alerts: [] };
-}
-
 /** Stores an admission before waiting, so that it survives a lost response or a killed app. */
 async function decideCheckIn(
   session: EventSession,
@@ -71,12 +65,12 @@ async function decideCheckIn(
   timeoutMs: number,
 ): Promise<AttendeeResult> {
   if (attendee.status !== 'registered') {
-    return buildRefusal(attendee);
+    return { kind: 'refused', attendee };
   }
   const action = buildCheckIn(attendee);
   const outcome = await session.queue.enqueueAndWait(action, timeoutMs);
   if (outcome?.status === 'refused') {
-    return buildRefusal(outcome.registration);
+    return { kind: 'refused', attendee: outcome.registration };
   }
   const { checkInId } = action.payload;
   return buildAdmission(session, { ...attendee, status: 'checked_in', checkInId });
@@ -118,9 +112,8 @@ export async function undoCheckIn(
   }
   await session.queue.enqueue(buildCheckInUndo(attendee, attendee.checkInId));
   const updatedAttendee = await getAttendee(session, attendee.id);
-  return updatedAttendee.status === 'registered'
-    ? { kind: 'undone', attendee: updatedAttendee, alerts: [] }
-    : buildRefusal(updatedAttendee);
+  const kind = updatedAttendee.status === 'registered' ? 'undone' : 'refused';
+  return { kind, attendee: updatedAttendee };
 }
 
 /** Returns the result of a walk-up that was just registered, paid for or left unpaid. */
@@ -138,5 +131,5 @@ export async function getWalkUpResult(
     attendee.status === 'checked_in' ||
     (attendee.status === 'pending_payment' &&
       (await hasCachedPayment(session.database, registrationId)));
-  return isAdmitted ? buildAdmission(session, attendee) : buildRefusal(attendee);
+  return isAdmitted ? buildAdmission(session, attendee) : { kind: 'refused', attendee };
 }

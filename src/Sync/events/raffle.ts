@@ -12,7 +12,7 @@ import type { EventSession } from './event-session';
 import { selectRandomIndex } from './random-index';
 
 /** How long a draw waits for the sync, and then for the server to store the winner. */
-export const RAFFLE_TIMEOUT_MS = 4000;
+const RAFFLE_TIMEOUT_MS = 4000;
 
 export interface DrawResult {
   drawId: string;
