@@ -1,10 +1,12 @@
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 
 import type { PermissionName } from '../../src/Services/device-services';
 import type { CollectionBehavior, FakeCardTerminal } from '../services/fake-card-terminal';
 import type { NetworkCondition } from '../services/fake-network';
 import type { FakePhone } from '../services/fake-phone';
+import { DisplayControls } from './DisplayControls';
 import { CheckboxControl, SelectControl } from './form-controls';
+import { useQueryParameter } from './use-query-parameter';
 
 const NETWORK_LABELS: Record<NetworkCondition, string> = {
   online: 'Online',
@@ -38,6 +40,21 @@ function setNextOutcome(cardTerminal: FakeCardTerminal, outcome: CollectionBehav
 function setTapToPaySupport(phone: FakePhone, isSupported: boolean): void {
   phone.deviceInfo.setTapToPaySupport(isSupported);
   phone.cardTerminal.supportsTapToPay = isSupported;
+}
+
+function NetworkControl({ network }: Pick<FakePhone, 'network'>): ReactElement {
+  const [condition, setCondition] = useQueryParameter('network', NETWORK_LABELS, 'online');
+
+  useLayoutEffect(() => network.setCondition(condition), [network, condition]);
+
+  return (
+    <SelectControl
+      label="Network"
+      optionLabels={NETWORK_LABELS}
+      value={condition}
+      onChange={setCondition}
+    />
+  );
 }
 
 function ScanForm({ scanner }: Pick<FakePhone, 'scanner'>): ReactElement {
@@ -77,11 +94,7 @@ export function PreviewControls({ phone }: { phone: FakePhone }): ReactElement {
       />
       <div className="panel">
         <h2>Simulated phone</h2>
-        <SelectControl
-          label="Network"
-          optionLabels={NETWORK_LABELS}
-          onChange={condition => phone.network.setCondition(condition)}
-        />
+        <NetworkControl network={phone.network} />
         <ScanForm scanner={phone.scanner} />
         <SelectControl
           label="Next card"
@@ -100,6 +113,7 @@ export function PreviewControls({ phone }: { phone: FakePhone }): ReactElement {
             onChange={isDenied => phone.permissions.setGranted(name, !isDenied)}
           />
         ))}
+        <DisplayControls />
         <button onClick={() => location.reload()}>Restart the app</button>
       </div>
     </>

@@ -6,7 +6,8 @@
     <title>Lapel</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./fonts.css" />
-    <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./screen.css" />
+    <link rel="stylesheet" href="./controls.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -78,14 +78,18 @@ export function createFakeNetwork(serverAdapter: AxiosAdapter): FakeNetwork {
       function failRequest(error: Error): void {
         clearTimeout(timer);
         timeoutCallbacks.delete(timeOutRequest);
+        config.signal?.removeEventListener?.('abort', cancelRequest);
         reject(error);
+      }
+      function cancelRequest(): void {
+        failRequest(new CanceledError());
       }
       function timeOutRequest(): void {
         const message = `timeout of ${config.timeout}ms exceeded`;
         failRequest(new AxiosError(message, AxiosError.ECONNABORTED, config, {}));
       }
       timeoutCallbacks.add(timeOutRequest);
-      config.signal?.addEventListener?.('abort', () => failRequest(new CanceledError()));
+      config.signal?.addEventListener?.('abort', cancelRequest);
     });
   }
 

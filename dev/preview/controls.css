@@ -1,35 +1,3 @@
-:root {
-  color-scheme: dark;
-}
-
-body {
-  margin: 0;
-  background: #000;
-}
-
-/* The phone's screen. react-native-web appends each Modal to the body, so those get it too. */
-body > div:not(:empty) {
-  position: fixed;
-  inset: 0;
-  display: flex;
-  contain: paint;
-  scrollbar-width: none;
-
-  * {
-    scrollbar-width: none;
-  }
-
-  :is(input, textarea) {
-    outline: none;
-  }
-}
-
-/* FlashList measures a `display: none` screen as zero high, and then mounts every row. */
-#root [style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}
-
 /* In a phone-sized window the controls fold into a handle within the app's page margin. */
 #controls {
   position: fixed;
@@ -89,36 +57,6 @@ body > div:not(:empty) {
 }
 
 @media (width >= 760px) {
-  :root {
-    --screen-width: 390px;
-    --screen-height: min(800px, 100dvh - 64px);
-    --screen-left: calc(50% - 340px);
-  }
-
-  body {
-    background: #1b1e23;
-  }
-
-  body::before,
-  body > div:not(:empty) {
-    inset: 0 auto 0 var(--screen-left);
-    width: var(--screen-width);
-    height: var(--screen-height);
-    margin-block: auto;
-  }
-
-  /* The phone's frame. */
-  body::before {
-    content: '';
-    position: fixed;
-    padding-block: 18px;
-    border-radius: 30px;
-    background: #000;
-    box-shadow:
-      0 0 0 6px #000,
-      0 0 0 8px #565c66;
-  }
-
   #controls {
     right: auto;
     left: calc(var(--screen-left) + var(--screen-width) + 40px);
