@@ -35,7 +35,7 @@ export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
   return (
     <View style={styles.field}>
       {subject.kind === 'registration' ? (
-        <LargeAmount amountCents={subject.ticketType.priceCents} />
+        <LargeAmount amountCents={subject.priceCents} />
       ) : (
         <TextInput
           ref={ref}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '../Components/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../Components/screen-states';
+import { EmptyState, QueryFallback } from '../Components/screen-states';
 import { ScrollBody } from '../Components/ScrollBody';
 import type { PaymentOrigin } from '../payment-route-params';
 import type { RootScreenProps } from '../route-params';
@@ -32,23 +32,23 @@ export function PaymentAmountScreen({
   route,
   navigation,
 }: RootScreenProps<'PaymentAmount'>): ReactElement {
-  const { data: subject, isError, refetch } = useGetPaymentSubjectQuery(route.params);
+  const query = useGetPaymentSubjectQuery(route.params);
   const frame = { title: getTitle(route.params), onClose: () => navigation.goBack() };
 
-  if (subject) {
-    return <PaymentSteps subject={subject} {...frame} />;
+  if (query.data) {
+    return <PaymentSteps subject={query.data} {...frame} />;
   }
   return (
     <Screen {...frame}>
       <ScrollBody>
-        {isError && <ErrorState onRetry={() => void refetch()} />}
-        {!isError && subject === undefined && <LoadingState />}
-        {!isError && subject === null && (
+        {query.data === null ? (
           <EmptyState
             icon="file-search-outline"
             title="Nothing to pay"
-            message="This record is no longer on the phone. Go back and refresh."
+            message="The office has removed this record or its price."
           />
+        ) : (
+          <QueryFallback query={query} />
         )}
       </ScrollBody>
     </Screen>

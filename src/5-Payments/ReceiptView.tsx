@@ -6,6 +6,7 @@ import type { Transaction } from '../Api/generated';
 import { Button } from '../Components/Button';
 import { ErrorText } from '../Components/ErrorText';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
+import { useSubmitForm } from '../Components/FieldForm/use-submit-form';
 import { Icon } from '../Components/Icon';
 import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
@@ -15,7 +16,9 @@ import { formatDate, formatTime } from '../Formatting/dates';
 import { formatCents } from '../Formatting/money';
 import { formatTender } from '../Formatting/payments';
 import { cleanText } from '../Formatting/text';
+import { useAppSelector } from '../State/hooks';
 import { useSendReceiptMutation } from '../State/payment-endpoints';
+import { selectTenant } from '../State/session-slice';
 import { isCardMethod } from '../Sync/payments/reader-state';
 import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
 import { type DetailRow, DetailsCard, LargeAmount } from './payment-cards';
@@ -50,6 +53,8 @@ interface ReceiptViewProps {
 }
 
 export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps): ReactElement {
+  // A payment can finish after payments were turned off, and the server then sends no receipt.
+  const canSend = useAppSelector(selectTenant)?.paymentsEnabled;
   const [sendReceipt, sending] = useSendReceiptMutation();
   const form = useForm<ReceiptValues>({
     defaultValues: { email: transaction.receiptEmail ?? transaction.contactEmail ?? '' },
@@ -61,7 +66,7 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  const submitForm = form.handleSubmit(async values => {
+  const submitForm = useSubmitForm(form, async values => {
     Keyboard.dismiss();
     const { error } = await sendReceipt({ transaction, email: cleanText(values.email) });
     if (error === undefined) {
@@ -80,11 +85,13 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
               {sentMessage}
             </Text>
           )}
-          <Button
-            label={sending.isError ? 'Retry' : 'Send'}
-            isBusy={sending.isLoading}
-            onPress={() => void submitForm()}
-          />
+          {canSend && (
+            <Button
+              label={sending.isError ? 'Retry' : 'Send'}
+              isBusy={sending.isLoading}
+              onPress={submitForm}
+            />
+          )}
           <Button label="Done" kind="outline" onPress={onDone} />
         </>
       }
@@ -101,7 +108,7 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
           <Text style={styles.payer}>{describePayer(transaction)}</Text>
         </View>
         <DetailsCard rows={getDetailRows(transaction)} />
-        <FieldForm form={form} fields={RECEIPT_FIELDS} onSubmit={() => void submitForm()} />
+        {canSend && <FieldForm form={form} fields={RECEIPT_FIELDS} onSubmit={submitForm} />}
       </ScrollBody>
       <UnsavedChangesGuard isActive={form.formState.isDirty} />
     </Screen>

@@ -22,7 +22,7 @@ export function getDueCents(subject: PaymentSubject): number | null {
     case 'invoice':
       return getBalanceCents(subject.invoice);
     case 'registration':
-      return subject.ticketType.priceCents;
+      return subject.priceCents;
     case 'sale':
       return null;
   }
@@ -78,7 +78,7 @@ export function getAmountCaption(subject: PaymentSubject, amountText: string): s
       );
     }
     case 'registration':
-      return joinDetails(subject.event.name, subject.ticketType.name);
+      return joinDetails(subject.event.name, subject.ticketName);
     case 'sale':
       return 'Amount';
   }
@@ -104,7 +104,7 @@ export function buildPaymentTerms(
   };
 }
 
-export function getPayerName(subject: PaymentSubject): string | null {
+function getPayerName(subject: PaymentSubject): string | null {
   if (subject.kind === 'registration') {
     return subject.registration.name;
   }

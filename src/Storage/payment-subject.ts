@@ -1,4 +1,4 @@
-import type { Event, Invoice, Registration, TicketType } from '../Api/generated';
+import type { Event, Invoice, Registration } from '../Api/generated';
 import type { PaymentOrigin } from '../payment-route-params';
 import type { SqlExecutor } from '../Services/sqlite';
 import { type RecordTable, selectRecords } from './cached-records';
@@ -8,9 +8,15 @@ import { type LocalContact, readContact } from './contacts';
 export type PaymentSubject =
   | { kind: 'invoice'; contact: LocalContact; invoice: Invoice }
   | { kind: 'sale'; contact: LocalContact | null }
-  | { kind: 'registration'; event: Event; registration: Registration; ticketType: TicketType };
+  | {
+      kind: 'registration';
+      event: Event;
+      registration: Registration;
+      ticketName: string;
+      priceCents: number;
+    };
 
-/** Returns null if a record that `origin` requires is not in the cache. */
+/** Returns null if a record that `origin` requires is not in the cache, or a ticket has no price. */
 export async function readPaymentSubject(
   executor: SqlExecutor,
   origin: PaymentOrigin,
@@ -23,9 +29,11 @@ export async function readPaymentSubject(
     const [event] = await selectById<Event>('events', origin.eventId);
     const [registration] = await selectById<Registration>('registrations', origin.registrationId);
     const ticketType = event?.ticketTypes.find(({ id }) => id === registration?.ticketTypeId);
-    return event && registration && ticketType
-      ? { kind: 'registration', event, registration, ticketType }
-      : null;
+    if (!event || !registration || !ticketType?.priceCents) {
+      return null;
+    }
+    const { name: ticketName, priceCents } = ticketType;
+    return { kind: 'registration', event, registration, ticketName, priceCents };
   }
   const contact = origin.contactId ? await readContact(executor, origin.contactId) : null;
   if (origin.kind === 'sale') {

@@ -161,7 +161,7 @@ export class PaymentFlow {
     }
     if (terms.contactId !== undefined) {
       // The contact, or its new email address, may still be in the queue.
-      await context.reachability.waitForResponse(context.queue.replayActions(), SYNC_TIMEOUT_MS);
+      await this.waitForSync(context.queue.replayActions());
     }
     return isCardMethod(method)
       ? collectCardPayment(context, { payment, method, onProgress }, this.collection.signal)
@@ -205,23 +205,22 @@ export class PaymentFlow {
     this.setStep(isCanceled ? null : { ...outcome, terms });
   }
 
-  /** Updates the cache before a final outcome is shown, so that the screen of origin is current. */
+  /** Updates the cache before a final outcome is shown, so that the screen behind it is current. */
   private async applyOutcome(terms: PaymentTerms, outcome: PaymentOutcome): Promise<void> {
-    const { context, payment } = this;
-    const isRefused = outcome.status === 'notCharged' && outcome.isFinal;
-    if (isRefused && payment !== null) {
-      this.payment = { ...payment, isAbandoned: true };
-    }
     if (outcome.status === 'succeeded') {
       // A failed cache write must not hide the receipt.
-      await Promise.allSettled([storeRecords(context, { transactions: [outcome.transaction] })]);
+      await Promise.allSettled([
+        storeRecords(this.context, { transactions: [outcome.transaction] }),
+      ]);
+      await this.waitForSync(downloadLinkedRecords(this.context, { contactId: terms.contactId }));
+    } else if (outcome.status === 'notCharged' && outcome.isFinal) {
+      this.payment &&= { ...this.payment, isAbandoned: true };
+      await this.waitForSync(downloadLinkedRecords(this.context, terms));
     }
-    if (isRefused || outcome.status === 'succeeded') {
-      await context.reachability.waitForResponse(
-        downloadLinkedRecords(context, terms),
-        SYNC_TIMEOUT_MS,
-      );
-    }
+  }
+
+  private waitForSync(sync: Promise<unknown>): Promise<unknown> {
+    return this.context.reachability.waitForResponse(sync, SYNC_TIMEOUT_MS);
   }
 
   private setStep(step: PaymentStep | null): void {
