@@ -70,6 +70,8 @@ CREATE TABLE transactions (
   posted_at timestamptz(3),
   created_by uuid NOT NULL,
   created_at timestamptz(3) NOT NULL,
+  -- Advances with each refund and receipt.
+  updated_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   PRIMARY KEY (tenant_id, id),
   FOREIGN KEY (tenant_id, contact_id) REFERENCES contacts,
   FOREIGN KEY (tenant_id, invoice_id) REFERENCES invoices,

@@ -4,7 +4,7 @@ import type { Invoice } from './invoice-schemas.js';
 
 const SELECT_INVOICES = `
   SELECT id, contact_id AS "contactId", number, total_cents AS "totalCents",
-         paid_cents AS "paidCents", status, due_date AS "dueDate"
+         paid_cents AS "paidCents", status, due_date AS "dueDate", updated_at AS "updatedAt"
   FROM invoices`;
 
 /** Throws `not_found` if the tenant has no such invoice. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema } from '../http/field-schemas.js';
+import { dateSchema, idSchema, timestampSchema } from '../http/field-schemas.js';
 
 export const invoiceSchema = z
   .object({
@@ -10,6 +10,7 @@ export const invoiceSchema = z
     paidCents: z.int(),
     status: z.enum(['open', 'paid', 'void']),
     dueDate: dateSchema.nullable(),
+    updatedAt: timestampSchema,
   })
   .meta({ id: 'Invoice' });
 

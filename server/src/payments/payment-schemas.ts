@@ -63,6 +63,7 @@ export const transactionSchema = z
     createdBy: idSchema,
     createdByName: z.string(),
     createdAt: timestampSchema,
+    updatedAt: timestampSchema.describe('Advances with each refund and receipt'),
   })
   .meta({ id: 'Transaction' });
 

@@ -20,6 +20,9 @@ export interface NewTransaction extends PaymentTerms {
   card?: CardDetails;
 }
 
+/** A receipt is stored without the tenant's lock, so `updated_at` advances from its own value. */
+const NEXT_UPDATED_AT = `greatest(updated_at + interval '1 millisecond', clock_timestamp())`;
+
 /** `$1` is the tenant's id. */
 const SELECT_TRANSACTIONS = `
   SELECT transactions.id, transactions.tenant_id AS "tenantId",
@@ -34,7 +37,8 @@ const SELECT_TRANSACTIONS = `
          CASE invoices.status WHEN 'void' THEN 0 ELSE total_cents - paid_cents END
            AS "invoiceBalanceCents",
          events.name AS "eventName", transactions.created_by AS "createdBy",
-         display_name AS "createdByName", transactions.created_at AS "createdAt"
+         display_name AS "createdByName", transactions.created_at AS "createdAt",
+         transactions.updated_at AS "updatedAt"
   FROM transactions
   JOIN staff_users ON staff_users.tenant_id = $1 AND staff_users.id = transactions.created_by
   LEFT JOIN contacts ON contacts.tenant_id = $1 AND contacts.id = transactions.contact_id
@@ -100,8 +104,8 @@ export async function insertTransaction(
     `INSERT INTO transactions (
        tenant_id, id, contact_id, invoice_id, registration_id, amount_cents, description, method,
        check_number, processor_payment_id, card_brand, last4, application_preferred_name,
-       dedicated_file_name, created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
+       dedicated_file_name, created_by, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $16)`,
     [
       write.tenantId,
       transaction.id,
@@ -141,8 +145,26 @@ export async function raiseRefundedCents(
 ): Promise<void> {
   await write.client.query(
     `UPDATE transactions
-     SET refunded_cents = $3, unapplied_cents = least(unapplied_cents, amount_cents - $3)
+     SET refunded_cents = $3, unapplied_cents = least(unapplied_cents, amount_cents - $3),
+         updated_at = ${NEXT_UPDATED_AT}
      WHERE tenant_id = $1 AND id = $2 AND refunded_cents < $3`,
     [write.tenantId, transactionId, refundedCents],
+  );
+}
+
+/**
+ * Takes no tenant lock: no decision or change feed reads this column, and a lock timeout during an
+ * import would report a delivered receipt as not sent.
+ */
+export async function updateReceiptEmail(
+  database: Queryable,
+  tenantId: string,
+  transactionId: string,
+  email: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE transactions SET receipt_email = $3, updated_at = ${NEXT_UPDATED_AT}
+     WHERE tenant_id = $1 AND id = $2`,
+    [tenantId, transactionId, email],
   );
 }

@@ -18,19 +18,3 @@ export function getChipFields(
     [tenantId, transactionId],
   );
 }
-
-/**
- * Takes no tenant lock: no decision or change feed reads this column, and a lock timeout during an
- * import would report a delivered receipt as not sent.
- */
-export async function updateReceiptEmail(
-  database: Queryable,
-  tenantId: string,
-  transactionId: string,
-  email: string,
-): Promise<void> {
-  await database.query(
-    'UPDATE transactions SET receipt_email = $3 WHERE tenant_id = $1 AND id = $2',
-    [tenantId, transactionId, email],
-  );
-}

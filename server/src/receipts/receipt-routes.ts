@@ -3,10 +3,10 @@ import { ApiError } from '../http/errors.js';
 import { emailSchema, idSchema } from '../http/field-schemas.js';
 import { defineOperation, type Operation } from '../http/operation.js';
 import { requirePaymentsEnabled } from '../payments/payment-terms.js';
-import { getTransaction } from '../payments/transaction-queries.js';
+import { getTransaction, updateReceiptEmail } from '../payments/transaction-queries.js';
 import { getTenant } from '../tenants/tenant-queries.js';
 import { buildReceiptMessage } from './receipt-message.js';
-import { getChipFields, updateReceiptEmail } from './receipt-queries.js';
+import { getChipFields } from './receipt-queries.js';
 
 export const receiptOperations: Operation[] = [
   defineOperation(

@@ -55,6 +55,14 @@ test("a payment puts the contact's new balance in the change feed", async () => 
   expect(response.body.items).toMatchObject([{ id: invoice.contactId, balanceCents: 6000 }]);
 });
 
+test("a payment advances the invoice's updatedAt", async () => {
+  const { transaction } = await createSucceededPayment(server, staff, partialAmount);
+
+  expect(await getRow(staff, 'invoices', invoice)).toMatchObject({
+    updated_at: transaction.createdAt,
+  });
+});
+
 test('the transaction takes its contact and description from the invoice', async () => {
   const { transaction } = await createSucceededPayment(server, staff, partialAmount);
 

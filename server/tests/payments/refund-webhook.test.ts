@@ -55,6 +55,13 @@ test('a refund reopens the invoice', async () => {
   });
 });
 
+test("a refund advances the transaction's updatedAt", async () => {
+  await postEvent(server, createRefundEvent(1500));
+
+  const { updated_at: updatedAt } = await getTransaction();
+  expect(Date.parse(updatedAt)).toBeGreaterThan(Date.parse(payment.transaction.updatedAt));
+});
+
 test('a repeated event is applied once', async () => {
   const event = createRefundEvent(1500);
 
