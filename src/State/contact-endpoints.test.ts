@@ -1,6 +1,6 @@
 import { createTestTenant } from '../../tests/support/fake-tenant';
 import { startPhoneOnFakeBackend, startPhoneWithContact } from '../../tests/sync/simulated-phone';
-import { contactApi } from './contact-endpoints';
+import { contactApi, duplicateApi } from './contact-endpoints';
 import { downloadApi } from './download-endpoints';
 
 const { getContactRecord, getRecentContacts, recordContactView, searchContacts } =
@@ -107,6 +107,32 @@ describe('getContactRecord', () => {
     expect(getContactRecord.select(contact.id)(phone.state).data.contact).toMatchObject(
       edit.values,
     );
+  });
+});
+
+describe('findDuplicateContact', () => {
+  const email = 'ana@brightbakery.example';
+
+  function findDuplicate(phone) {
+    const { initiate } = duplicateApi.endpoints.findDuplicateContact;
+    return phone.store.dispatch(initiate({ email })).unwrap();
+  }
+
+  test('finds a contact that a colleague created after the last sync', async () => {
+    const { phone, tenant } = await startPhoneOnFakeBackend();
+    const contact = tenant.addContact({ email });
+
+    expect(await findDuplicate(phone)).toEqual(contact);
+  });
+
+  test('answers from the cache after 1 second when the server hangs', async () => {
+    const { phone, contact } = await startPhoneWithContact({ email });
+    phone.network.setCondition('hanging');
+
+    const duplicate = findDuplicate(phone);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await duplicate).toEqual(contact);
   });
 });
 

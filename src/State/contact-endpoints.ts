@@ -14,7 +14,10 @@ import type { ContactFields } from '../Storage/pending-action';
 import { listRecentContacts, saveContactView } from '../Storage/recent-contacts';
 import { buildContactCreate, buildContactEdit, buildNote } from '../Sync/action-builders';
 import { updateCache } from '../Sync/cache-updates';
-import { cacheApi, withSession } from './base-apis';
+import { downloadContactMatches } from '../Sync/contact-downloads';
+import { cacheApi, serverApi, withSession } from './base-apis';
+
+const DUPLICATE_LOOKUP_TIMEOUT_MS = 1000;
 
 interface ContactEdit {
   /** The contact as it was when editing began. */
@@ -62,12 +65,6 @@ export const contactApi = cacheApi.injectEndpoints({
       queryFn: withSession(({ database }) => listRecentContacts(database)),
       providesTags: ['contacts', 'recent_contacts'],
     }),
-    findDuplicateContact: build.query<LocalContact | null, DuplicateLookup>({
-      queryFn: withSession(({ database }, { email, excludedContactId }) =>
-        findContactByEmail(database, cleanText(email), excludedContactId),
-      ),
-      providesTags: ['contacts'],
-    }),
     recordContactView: build.mutation<void, string>({
       queryFn: withSession((session, contactId) =>
         updateCache(session, async transaction => {
@@ -108,9 +105,23 @@ export const {
   useGetContactQuery,
   useGetContactRecordQuery,
   useGetRecentContactsQuery,
-  useLazyFindDuplicateContactQuery,
   useRecordContactViewMutation,
   useCreateContactMutation,
   useEditContactMutation,
   useAddNoteMutation,
 } = contactApi;
+
+export const duplicateApi = serverApi.injectEndpoints({
+  endpoints: build => ({
+    findDuplicateContact: build.query<LocalContact | null, DuplicateLookup>({
+      queryFn: withSession(async (session, { email, excludedContactId }) => {
+        // A colleague may have created the contact since the last sync.
+        const download = downloadContactMatches(session, email);
+        await session.reachability.waitForResponse(download, DUPLICATE_LOOKUP_TIMEOUT_MS);
+        return findContactByEmail(session.database, cleanText(email), excludedContactId);
+      }),
+    }),
+  }),
+});
+
+export const { useLazyFindDuplicateContactQuery } = duplicateApi;

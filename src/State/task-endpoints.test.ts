@@ -35,3 +35,11 @@ test('getTasks names a linked contact that was created offline', async () => {
 
   expect(await phone.readTasks()).toMatchObject([{ contactName: 'Ana Ruiz' }]);
 });
+
+test('updateTask queues nothing when there are no changes', async () => {
+  const phone = await startOfflinePhone();
+
+  await phone.updateTask('task-id', {});
+
+  expect(await phone.readPendingActions()).toEqual([]);
+});

@@ -20,9 +20,11 @@ export const taskApi = cacheApi.injectEndpoints({
       queryFn: withSession(({ queue }, fields) => queue.enqueue(buildTaskCreate(fields))),
     }),
     updateTask: build.mutation<void, { taskId: string; changes: Partial<TaskFields> }>({
-      queryFn: withSession(({ queue }, { taskId, changes }) =>
-        queue.enqueue(buildTaskUpdate(taskId, changes)),
-      ),
+      queryFn: withSession(async ({ queue }, { taskId, changes }) => {
+        if (Object.keys(changes).length > 0) {
+          await queue.enqueue(buildTaskUpdate(taskId, changes));
+        }
+      }),
     }),
   }),
 });
