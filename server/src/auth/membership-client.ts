@@ -1,6 +1,7 @@
 import {
   Configuration,
   ResponseBodyError,
+  WWWAuthenticateChallengeError,
   allowInsecureRequests,
   genericGrantRequest,
   type ClientAuth,
@@ -45,19 +46,28 @@ export function createMembershipClient(
         });
         return true;
       } catch (error) {
-        if (error instanceof ResponseBodyError && error.error === 'invalid_grant') {
+        const errorCode = await readOAuthErrorCode(error);
+        if (errorCode === 'invalid_grant') {
           return false;
         }
-        const reason = error instanceof ResponseBodyError ? error.error : 'no valid response';
         throw new ApiError(
           'membership_system_unavailable',
-          `The membership system did not verify the password: ${reason}`,
+          `The membership system did not verify the password: ${errorCode ?? 'no valid response'}`,
           {},
           { cause: error },
         );
       }
     },
   };
+}
+
+async function readOAuthErrorCode(error: unknown): Promise<string | undefined> {
+  // The library leaves the body unread when the response has a WWW-Authenticate header.
+  if (error instanceof WWWAuthenticateChallengeError) {
+    const body = await error.response.json().catch(() => null);
+    return z.object({ error: z.string() }).safeParse(body).data?.error;
+  }
+  return error instanceof ResponseBodyError ? error.error : undefined;
 }
 
 async function createConfiguration(
