@@ -6,6 +6,7 @@ export default defineConfig({
     globalSetup: 'tests/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000, interval: 20 } },
     // Each worker has a pool of 10 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 4,
   },

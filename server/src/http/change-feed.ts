@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createValidationError } from './errors.js';
-import { idSchema, timestampSchema } from './field-schemas.js';
+import { idSchema } from './field-schemas.js';
 
 export const CHANGE_FEED_PAGE_SIZE = 500;
 
@@ -21,7 +21,10 @@ const START_POSITION: FeedPosition = {
   id: '00000000-0000-0000-0000-000000000000',
 };
 
-const feedPositionSchema = z.object({ updatedAt: timestampSchema, id: idSchema });
+const feedPositionSchema = z.object({
+  updatedAt: z.iso.datetime({ precision: 3 }).refine(time => time >= START_POSITION.updatedAt),
+  id: idSchema,
+});
 
 export const changeFeedQuerySchema = z.object({
   cursor: z.string().max(200).optional().describe('The cursor of the previous response'),

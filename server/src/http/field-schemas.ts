@@ -44,13 +44,11 @@ export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-// The refinements exclude ISO 8601 values that PostgreSQL rejects.
+// ISO 8601 has a year 0, which PostgreSQL rejects.
 export const dateSchema = z.iso.date().refine(date => date >= '0001', 'Year must be at least 1');
 
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine(timestamp => timestamp >= '0001', 'Year must be at least 1')
-  .refine(timestamp => !/[+-](1[6-9]|2\d):\d\d$/.test(timestamp), 'Offset must be under 16 hours');
+/** Pass a parsed value to PostgreSQL as a Date: it rejects some ISO 8601 offsets and fractions. */
+export const timestampSchema = z.iso.datetime({ offset: true });
 
 export const emailSchema = z.email().max(254);
 

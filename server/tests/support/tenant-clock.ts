@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 /** Returns the time of the tenant's latest write, in milliseconds since the epoch. */
 export async function getTenantClock({ pool, tenantId }) {
@@ -15,4 +15,10 @@ export async function lockTenantClock({ pool, tenantId }) {
   await client.query('BEGIN');
   await client.query('SELECT FROM tenant_clocks WHERE tenant_id = $1 FOR UPDATE', [tenantId]);
   return () => client.query('ROLLBACK');
+}
+
+export function waitForBlockedWrites({ pool }, expectedCount) {
+  const sql = `SELECT count(*) FROM pg_stat_activity
+               WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return expect.poll(async () => (await pool.query(sql)).rows[0].count).toBe(expectedCount);
 }
