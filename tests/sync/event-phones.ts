@@ -1,0 +1,79 @@
+import * as Api from '../../src/Api/generated';
+import { searchAttendees } from '../../src/Storage/attendee-search';
+import { readEvent } from '../../src/Storage/events';
+import { checkInByCode } from '../../src/Sync/events/check-in';
+import { createTestTenant } from '../support/fake-tenant';
+import type { EventFields } from '../support/record-factories';
+import { createServerPhone } from '../support/server-phone';
+import { createServerTenant } from '../support/server-tenant';
+import { type SimulatedPhone, startPhone, startPhoneOnFakeBackend } from './simulated-phone';
+
+/** Stops the app's clock and timers, so that a slow machine cannot miss a decision timeout. */
+export function freezeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+}
+
+/** Starts a phone on a fake backend that has one event with `registrationFieldSets`. */
+export async function startPhoneAtEvent(
+  registrationFieldSets: Partial<Api.Registration>[],
+  tenant = createTestTenant(),
+) {
+  const event = tenant.addEvent();
+  const registrations = registrationFieldSets.map(fields =>
+    tenant.addRegistration({ eventId: event.id, ...fields }),
+  );
+  return { ...(await startPhoneOnFakeBackend(tenant)), event, registrations };
+}
+
+/** Starts the phones of Dana Whitfield and Chris Wu at one event on the real server. */
+export async function startServerPhonesAtEvent(
+  registrationFieldSets: Partial<Api.Registration>[],
+  eventFields?: EventFields,
+) {
+  const tenant = await createServerTenant();
+  const event = await tenant.addEvent(eventFields);
+  const registrations = await tenant.addRegistrations(event.id, registrationFieldSets);
+  const request = { client: tenant.client, path: { id: event.id } };
+
+  async function startColleaguePhone(displayName: string) {
+    const { credentials } = await tenant.signInColleague(displayName);
+    return startPhone(createServerPhone(), credentials);
+  }
+
+  return {
+    tenant,
+    event,
+    registrations,
+    phone: await startPhone(createServerPhone(), tenant.credentials),
+    otherPhone: await startColleaguePhone('Chris Wu'),
+    startColleaguePhone,
+    fetchRegistrations: async () => (await Api.listRegistrationChanges(request)).data.items,
+    fetchDraws: async () => (await Api.listRaffleDraws(request)).data.items,
+  };
+}
+
+export function scanCode(phone: SimulatedPhone, event: Api.Event, code: string) {
+  return checkInByCode(phone.session, { eventId: event.id, code });
+}
+
+export async function readCounts(phone: SimulatedPhone, event: Api.Event) {
+  const { checkedInCount, registeredCount } = await readEvent(phone.session, event.id);
+  return { checkedInCount, registeredCount };
+}
+
+export function readAttendeePage(
+  phone: SimulatedPhone,
+  event: Api.Event,
+  query = '',
+  cursor = { searchText: '', id: '' },
+) {
+  return searchAttendees(phone.session, { eventId: event.id, query }, cursor);
+}
+
+/** Advances the timers by `elapsedMs`, then returns the value of `promise`, or `'pending'`. */
+export async function getValueAfter<Value>(promise: Promise<Value>, elapsedMs: number) {
+  let value: Value | 'pending' = 'pending';
+  void promise.then(result => (value = result));
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+  return value;
+}
