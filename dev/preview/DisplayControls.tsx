@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { SelectControl } from './form-controls';
+import { simulateLargeText } from './large-text';
 import { useQueryParameter } from './use-query-parameter';
 
 const SCREEN_LABELS = {
@@ -12,15 +13,16 @@ const SCREEN_LABELS = {
 
 const TEXT_LABELS = { '100': '100%', '200': '200%' };
 
-/** Sets the root element's `data-screen` and `data-text` attributes, which screen.css reads. */
 export function DisplayControls(): ReactElement {
   const [screenSize, setScreenSize] = useQueryParameter('screen', SCREEN_LABELS, 'window');
   const [textSize, setTextSize] = useQueryParameter('text', TEXT_LABELS, '100');
 
   useLayoutEffect(() => {
+    // screen.css selects the size and the safe-area insets by this attribute.
     document.documentElement.dataset.screen = screenSize;
-    document.documentElement.dataset.text = textSize;
-  }, [screenSize, textSize]);
+  }, [screenSize]);
+
+  useLayoutEffect(() => (textSize === '200' ? simulateLargeText() : undefined), [textSize]);
 
   return (
     <>

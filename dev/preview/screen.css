@@ -73,20 +73,8 @@ body > [style*='safe-area-inset-top'] {
   visibility: hidden;
 }
 
-/*
- * react-native-web gives each Text and TextInput dir="auto". It drops `maxFontSizeMultiplier`, so
- * the limits on headings, tab labels, icons and avatars are repeated here.
- */
-:root[data-text='200'] [dir='auto'] {
-  zoom: 2;
-
-  &:is(h1, [role='heading']) {
-    zoom: 1.4;
-  }
-
-  &:is([aria-hidden='true'], [aria-hidden='true'] > *, [role='tab'] *) {
-    zoom: 1;
-  }
+[style*='--large-font-size'] {
+  font-size: var(--large-font-size) !important;
 }
 
 @media (width >= 760px) {
