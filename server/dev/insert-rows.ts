@@ -11,9 +11,10 @@ export async function insertRows(
   const records = rows.map(row =>
     Object.fromEntries(Object.entries(row).map(([key, value]) => [convertToSnakeCase(key), value])),
   );
-  const columns = Object.keys(records[0] ?? {})
-    .map(pg.escapeIdentifier)
-    .join(', ');
+  if (records[0] === undefined) {
+    return;
+  }
+  const columns = Object.keys(records[0]).map(pg.escapeIdentifier).join(', ');
   await database.query(
     `INSERT INTO ${table} (${columns})
      SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,
