@@ -1,43 +1,48 @@
 import Papa from 'papaparse';
 import { CommandError } from '../command-error.js';
-import { checkRowCount } from './file-limits.js';
+import { checkRowCount, MAX_HEADER_ROW_NUMBER } from './file-limits.js';
+import type { HeaderCounter } from './sheet.js';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
 // Leading apostrophes are escaped too, so that removing one apostrophe always restores the text.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
-const ESCAPED_FORMULA_PATTERN = /^'+[=+\-@\t\r]/;
 
 const SPACE_PADDED_QUOTED_CELL_PATTERN = /(?<=^|[,;\t]) *("[^"]*(?:""[^"]*)*")/gm;
 
-export function parseCsv(bytes: Uint8Array): string[][] {
+const DELIMITERS = [',', ';', '\t'];
+/** The number of characters in which the header row is searched for, to find the delimiter. */
+const PREVIEW_LENGTH = 64 * 1024;
+
+export function parseCsv(bytes: Uint8Array, countKnownHeaders: HeaderCounter): string[][] {
   // papaparse expects one kind of line end per file, and no space before an opening quote.
   const text = decodeUtf8(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(SPACE_PADDED_QUOTED_CELL_PATTERN, '$1');
   checkRowCount(countRows(text));
 
-  const rows: string[][] = [];
-  let rowOffset = 0;
-  Papa.parse<string[]>(text, {
-    delimitersToGuess: [',', ';', '\t'],
-    newline: '\n',
-    skipEmptyLines: true,
-    step: ({ data, errors, meta }) => {
-      // Skipped lines are restored, so that messages give the row numbers that Excel shows.
-      for (; text[rowOffset] === '\n'; rowOffset++) {
-        rows.push([]);
-      }
-      rows.push(data);
-      rowOffset = meta.cursor;
-      checkRowCount(rows.length);
-      if (errors.some(error => error.type === 'Quotes')) {
-        throw new CommandError(`Row ${rows.length} has an unbalanced quotation mark (").`);
-      }
-    },
+  const delimiter = chooseDelimiter(text.slice(0, PREVIEW_LENGTH), countKnownHeaders);
+  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), { delimiter, newline: '\n' });
+  const quoteError = errors.find(error => error.type === 'Quotes');
+  if (quoteError !== undefined) {
+    throw new CommandError(
+      `Row ${(quoteError.row ?? 0) + 1} has an unbalanced quotation mark (").`,
+    );
+  }
+  return data;
+}
+
+/**
+ * Returns the delimiter that yields the most known headers. papaparse's own guess favors rows of
+ * equal width, so under a title row it prefers the commas inside addresses to tabs or semicolons.
+ */
+function chooseDelimiter(preview: string, countKnownHeaders: HeaderCounter): string | undefined {
+  const headerCounts = DELIMITERS.map(delimiter => {
+    const { data } = Papa.parse<string[]>(preview, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
+    return Math.max(...data.map(countKnownHeaders));
   });
-  return rows;
+  return DELIMITERS[headerCounts.indexOf(Math.max(...headerCounts))];
 }
 
 /** Returns CSV that Excel opens with accents intact and in which no cell runs as a formula. */
@@ -48,7 +53,10 @@ export function formatCsv(rows: string[][]): string {
 
 /** Reverses the two ways in which exports keep a cell as text: `'+1 555` and `="00123"`. */
 export function unescapeCell(cell: string): string {
-  return ESCAPED_FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell.replace(/^="([^"]*)"$/, '$1');
+  if (cell.startsWith("'")) {
+    return FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
+  }
+  return cell.startsWith('=') ? cell.replace(/^="([^"]*)"$/, '$1') : cell;
 }
 
 function decodeUtf8(bytes: Uint8Array): string {

@@ -3,7 +3,9 @@ import { CommandError } from '../command-error.js';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 50 * BYTES_PER_MEGABYTE;
-export const MAX_ROW_COUNT = 500_000;
+const MAX_ROW_COUNT = 500_000;
+/** How far down a sheet the header is searched for, below any title and report settings. */
+export const MAX_HEADER_ROW_NUMBER = 100;
 /** Room for `MAX_ROW_COUNT` rows of a dozen columns as worksheet XML. */
 export const MAX_UNCOMPRESSED_BYTES = 250 * BYTES_PER_MEGABYTE;
 

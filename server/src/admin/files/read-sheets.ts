@@ -3,11 +3,14 @@ import { extname } from 'node:path';
 import { CommandError } from '../command-error.js';
 import { parseCsv } from './csv.js';
 import { checkByteCount, MAX_FILE_BYTES } from './file-limits.js';
-import type { Sheet } from './sheet.js';
+import type { HeaderCounter, Sheet } from './sheet.js';
 import { parseXlsx } from './xlsx.js';
 
 /** Reads an xlsx workbook if `filePath` has that extension, and otherwise a CSV file. */
-export async function readSheets(filePath: string): Promise<Sheet[]> {
+export async function readSheets(
+  filePath: string,
+  countKnownHeaders: HeaderCounter,
+): Promise<Sheet[]> {
   const fileStats = await stat(filePath);
   if (!fileStats.isFile()) {
     throw new CommandError(`${filePath} is not a file.`);
@@ -19,5 +22,5 @@ export async function readSheets(filePath: string): Promise<Sheet[]> {
 
   const bytes = await readFile(filePath);
   const isWorkbook = extname(filePath).toLowerCase() === '.xlsx';
-  return isWorkbook ? parseXlsx(bytes) : [{ name: '', rows: parseCsv(bytes) }];
+  return isWorkbook ? parseXlsx(bytes) : [{ name: '', rows: parseCsv(bytes, countKnownHeaders) }];
 }

@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { CommandError, getErrorMessage } from '../command-error.js';
 import { checkByteCount, checkRowCount, MAX_UNCOMPRESSED_BYTES } from './file-limits.js';
@@ -9,11 +9,12 @@ const EXCEL_PRECISION = 15;
 /** The reader allocates every cell between A1 and the farthest value, empty or not. */
 const MAX_CELL_COUNT = 25_000_000;
 const NON_EMPTY_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*?\b)t="e"/g;
 
 export async function parseXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    checkWorkbookSize(bytes);
-    const sheets = await readXlsxFile(new Blob([bytes]));
+    checkUncompressedSize(bytes);
+    const sheets = await readXlsxFile(new Blob([prepareWorksheets(bytes)]));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map(row => row.map(formatCell)),
@@ -29,8 +30,8 @@ export async function parseXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-/** The first pass reads only the zip directory, whose sizes also bound what fflate allocates. */
-function checkWorkbookSize(bytes: Uint8Array): void {
+/** Reads only the zip directory, whose sizes also bound what fflate allocates. */
+function checkUncompressedSize(bytes: Uint8Array): void {
   let byteCount = 0;
   unzipSync(bytes, {
     filter: entry => {
@@ -39,11 +40,26 @@ function checkWorkbookSize(bytes: Uint8Array): void {
     },
   });
   checkByteCount('Uncompressed, the workbook', byteCount, MAX_UNCOMPRESSED_BYTES);
+}
 
-  const worksheets = unzipSync(bytes, { filter: entry => entry.name.includes('worksheets/') });
-  for (const worksheet of Object.values(worksheets)) {
-    checkWorksheetSize(strFromU8(worksheet));
+/**
+ * Checks each worksheet's size, and retypes error cells such as #N/A as text. The reader would
+ * return them as blank, which an import takes to mean an empty field or nothing paid.
+ */
+function prepareWorksheets(bytes: Uint8Array): Uint8Array {
+  const entries = unzipSync(bytes);
+  let hasErrorCells = false;
+  for (const [name, content] of Object.entries(entries)) {
+    if (name.includes('worksheets/')) {
+      const worksheetXml = strFromU8(content);
+      checkWorksheetSize(worksheetXml);
+      if (worksheetXml.includes(' t="e"')) {
+        hasErrorCells = true;
+        entries[name] = strToU8(worksheetXml.replace(ERROR_CELL_PATTERN, '$1t="str"'));
+      }
+    }
   }
+  return hasErrorCells ? zipSync(entries, { level: 0 }) : bytes;
 }
 
 function checkWorksheetSize(worksheetXml: string): void {

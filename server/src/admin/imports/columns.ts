@@ -1,9 +1,8 @@
 import { CommandError } from '../command-error.js';
+import { MAX_HEADER_ROW_NUMBER } from '../files/file-limits.js';
+import { readSheets } from '../files/read-sheets.js';
 import type { Sheet } from '../files/sheet.js';
 import { normalizeLabel } from './values.js';
-
-/** How far down a sheet the header is searched for, below any title and report settings. */
-const MAX_HEADER_ROW_NUMBER = 100;
 
 export interface ColumnTable<Field extends string> {
   /** The headers that name each field. If a file has several of them, the first listed is read. */
@@ -25,14 +24,21 @@ export interface Table<Field extends string> {
   columnIndexes: Map<Field, number>;
 }
 
-/** Returns the sheet and header row that name the most fields. Throws if a column is missing. */
-export function findTable<Field extends string>(
-  sheets: Sheet[],
-  columns: ColumnTable<Field>,
+export async function readTable<Field extends string>(
+  filePath: string,
+  defaultColumns: ColumnTable<Field>,
   overrides: ColumnOverride[],
-): Table<Field> {
-  const { aliases, requiredGroups } = applyOverrides(columns, overrides);
+): Promise<Table<Field>> {
+  const columns = applyOverrides(defaultColumns, overrides);
+  const sheets = await readSheets(filePath, cells => mapHeaders(cells, columns.aliases).size);
+  return findTable(sheets, columns);
+}
 
+/** Returns the sheet and header row that name the most fields. Throws if a column is missing. */
+function findTable<Field extends string>(
+  sheets: Sheet[],
+  { aliases, requiredGroups }: ColumnTable<Field>,
+): Table<Field> {
   function listMissingGroups(table: Table<Field>): Field[][] {
     return requiredGroups.filter(group => !group.some(field => table.columnIndexes.has(field)));
   }

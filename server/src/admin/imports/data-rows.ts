@@ -2,9 +2,9 @@ import type { Table } from './columns.js';
 import type { ImportReport } from './import-report.js';
 import { SourceRow } from './source-row.js';
 
-const TOTALS_LABEL_PATTERN = /^(count\W*average\W*totals|(grand |sub-?)?totals?):?$/i;
-const NUMERIC_CELL_PATTERN = /^[\d\s$.,()%+-]+$/;
-const GENERATED_FOOTER_PATTERN = /^generated:? (\d|(on|at|by)\b|\w+,? (\w+ )?\d)/i;
+const TOTALS_LABEL_PATTERN = /^(count\W*average\W*totals|(grand |sub-?)?totals?)(: ?[\d,]*)?$/i;
+const GENERATED_LABEL_PATTERN = /^generated:? (\d|(on|at|by)\b|\w+,? (\w+ )?\d)/i;
+const NUMBER_OR_BLANK_PATTERN = /^[\s$-]*([\d.(][\d\s$.,()%]*)?$/;
 
 /** Returns the rows below the header, without empty rows, repeated headers and report footers. */
 export function listDataRows<Field extends string>(
@@ -12,18 +12,21 @@ export function listDataRows<Field extends string>(
   report: ImportReport,
 ): SourceRow<Field>[] {
   const { sheet, headers, headerRowIndex } = table;
+  const mappedIndexes = [...table.columnIndexes.values()];
   const dataRows: SourceRow<Field>[] = [];
   for (const [rowIndex, cells] of sheet.rows.entries()) {
-    const values = listValues(cells);
-    if (rowIndex <= headerRowIndex || values.length === 0) {
+    if (rowIndex <= headerRowIndex || cells.every(isBlank)) {
       continue;
     }
     const row = new SourceRow(rowIndex + 1, cells, table, report);
-    if (isFooter(values)) {
-      row.markSkipped(`report footer "${values.join(' ')}"`);
+    const mappedCells = mappedIndexes.map(index => cells[index] ?? '');
+    if (isFooter(cells, mappedCells)) {
+      row.markSkipped(`report footer "${cells.filter(cell => !isBlank(cell)).join(' ')}"`);
+    } else if (mappedCells.every(isBlank)) {
+      row.markSkipped('only ignored columns have values');
     } else if (headers.every((header, index) => header === (cells[index]?.trim() ?? ''))) {
       row.markSkipped('repeated header');
-    } else if (listValues(cells.slice(headers.length)).length > 0) {
+    } else if (!cells.slice(headers.length).every(isBlank)) {
       report.errors.push(
         `Row ${row.rowNumber} has ${cells.length} cells, but the header has ${headers.length}. ` +
           'Put quotation marks around a value that contains the separator.',
@@ -35,18 +38,18 @@ export function listDataRows<Field extends string>(
   return dataRows;
 }
 
-function listValues(cells: string[]): string[] {
-  return cells.map(cell => cell.trim()).filter(cell => cell !== '');
+function isBlank(cell: string): boolean {
+  return cell.trim() === '';
 }
 
-/** The whole row must fit, so that members such as Total Wine and Generated Power are imported. */
-function isFooter(values: string[]): boolean {
-  const [label, ...otherLabels] = values.filter(value => !NUMERIC_CELL_PATTERN.test(value));
-  if (label === undefined || otherLabels.length > 0) {
-    return false;
-  }
+/**
+ * A footer has its label as its first text, and no other text in a mapped column. So members such
+ * as Total Wine are imported, and a remark in an ignored column does not turn a footer into a record.
+ */
+function isFooter(cells: string[], mappedCells: string[]): boolean {
+  const label = cells.find(cell => !NUMBER_OR_BLANK_PATTERN.test(cell)) ?? '';
   return (
-    TOTALS_LABEL_PATTERN.test(label) ||
-    (values.length === 1 && GENERATED_FOOTER_PATTERN.test(label))
+    (TOTALS_LABEL_PATTERN.test(label.trim()) || GENERATED_LABEL_PATTERN.test(label.trim())) &&
+    mappedCells.every(cell => cell === label || NUMBER_OR_BLANK_PATTERN.test(cell))
   );
 }

@@ -57,13 +57,14 @@ export interface Changes<Value> {
 
 export function collectChanges<Value>(
   merges: Merge<Value>[],
+  isUnchanged: (stored: Value, merged: Value) => boolean = isDeepStrictEqual,
 ): Changes<Value> & { counts: RecordCounts } {
   const created: Value[] = [];
   const updated: Value[] = [];
   for (const { stored, merged } of merges) {
     if (stored === undefined) {
       created.push(merged);
-    } else if (!isDeepStrictEqual(stored, merged)) {
+    } else if (!isUnchanged(stored, merged)) {
       updated.push(merged);
     }
   }

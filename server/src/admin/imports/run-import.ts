@@ -3,9 +3,8 @@ import type { Queryable } from '../../database/queries.js';
 import { runTenantWrite } from '../../database/tenant-write.js';
 import { getErrorMessage } from '../command-error.js';
 import type { TenantContext } from '../dependencies.js';
-import { readSheets } from '../files/read-sheets.js';
 import { joinLines } from '../output.js';
-import { findTable, listIgnoredHeaders } from './columns.js';
+import { listIgnoredHeaders, readTable } from './columns.js';
 import { listDataRows } from './data-rows.js';
 import { checkNoErrors, createImportReport, formatCounts, formatReport } from './import-report.js';
 import {
@@ -27,7 +26,7 @@ export async function runImport<Field extends string, Row>(
   options: ImportOptions,
 ): Promise<string> {
   const { dryRun, column = [] } = options;
-  const table = findTable(await readSheets(filePath), importer.columns, column);
+  const table = await readTable(filePath, importer.columns, column);
   const job = {
     tenant,
     options,

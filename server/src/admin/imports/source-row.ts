@@ -32,10 +32,11 @@ export class SourceRow<Field extends string> {
 
   /** An unreadable or blank value stops the import. */
   readRequiredCell<Value>(field: Field, parseCell: CellParser<Value>): Value | undefined {
-    if (this.getCell(field) === '') {
+    const value = this.readCell(field, parseCell);
+    if (value === null) {
       this.addError(field, 'is blank, but a value is required');
     }
-    return this.readCell(field, parseCell) ?? undefined;
+    return value ?? undefined;
   }
 
   /** An unreadable value is left out with a warning. */

@@ -7,10 +7,13 @@ import { emailSchema } from '../../http/field-schemas.js';
 const MAX_CENTS = 2_147_483_647;
 const MAX_IDENTIFIER_LENGTH = 500;
 
+const CURRENCY_PATTERN = /(?<=^[-−(]?) *(?:US\$|\$|USD) *| *(?:\$|USD)$/gi;
 const AMOUNT_PATTERN = /^(?=\.?\d)(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d{0,2}|\d{2}00+))?$/;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL)!|#{3,})$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(e\+|[.,]\d+e[+-]?)\d+$/i;
 const FORMATTED_NUMBER_PATTERN = /^(\d+[.,]0+|\d{1,3}(([,\u00a0\u202f]\d{3})+|(\.\d{3}){2,}))$/;
+
+const TEXT_FORMAT_ADVICE = '(export the file again, or format the column as Text)';
 
 /** The message completes a sentence that starts with the cell's value. */
 export class CellError extends Error {}
@@ -55,21 +58,22 @@ export function parseEmail(cell: string): string {
   return validateText(parseText(cell), emailSchema);
 }
 
-/** Refuses a string of digits that a spreadsheet has altered by treating it as a number. */
-export function checkNotFormattedAsNumber(cell: string): void {
-  const advice = '(export the file again, or format the column as Text)';
+/** Refuses a string of digits that a spreadsheet has rounded by treating it as a number. */
+export function checkNotScientificNotation(cell: string): void {
   if (SCIENTIFIC_NOTATION_PATTERN.test(cell)) {
-    throw new CellError(`is in scientific notation, which loses digits ${advice}`);
-  }
-  if (FORMATTED_NUMBER_PATTERN.test(cell)) {
-    throw new CellError(`is formatted as a number, with separators or decimals ${advice}`);
+    throw new CellError(`is in scientific notation, which loses digits ${TEXT_FORMAT_ADVICE}`);
   }
 }
 
 /** Returns an id or code exactly as written. */
 export function parseIdentifier(cell: string): string {
   checkNotSpreadsheetError(cell);
-  checkNotFormattedAsNumber(cell);
+  checkNotScientificNotation(cell);
+  if (FORMATTED_NUMBER_PATTERN.test(cell)) {
+    throw new CellError(
+      `is formatted as a number, with separators or decimals ${TEXT_FORMAT_ADVICE}`,
+    );
+  }
   if (/[\p{Control}\p{Surrogate}０-９]/u.test(cell)) {
     throw new CellError('contains a control character or a full-width digit');
   }
@@ -84,7 +88,7 @@ export function parseIdentifier(cell: string): string {
  * accounting format. `1.234` and `12,50` are refused, because their meaning depends on the locale.
  */
 export function parseSignedCents(cell: string): number {
-  const signedAmount = cell.normalize('NFKC').replace(/ *(?:US\$|\$|USD) */gi, '');
+  const signedAmount = cell.normalize('NFKC').replace(CURRENCY_PATTERN, '');
   if (signedAmount === '-') {
     return 0;
   }

@@ -1,14 +1,23 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../../../database/queries.js';
 import { removeRepeatedRows } from '../matching.js';
 import { collectChanges, type Importer, type ImportJob, type MergePlan } from '../merge-plan.js';
 import {
   CONTACT_COLUMNS,
+  MERGED_FIELDS,
   parseContactRow,
   type ContactField,
   type ContactRow,
 } from './contact-rows.js';
 import { mergeContacts } from './merge-contacts.js';
-import { listStoredContacts, saveContacts } from './stored-contacts.js';
+import {
+  listStoredContacts,
+  saveContacts,
+  saveImportedFields,
+  type StoredContact,
+} from './stored-contacts.js';
+
+const COMPARED_FIELDS = [...MERGED_FIELDS, 'sourceId', 'organizationContactId'] as const;
 
 export const contactImporter: Importer<ContactField, ContactRow> = {
   label: 'Contacts',
@@ -31,13 +40,28 @@ async function planContactMerge(
   );
   const storedContacts = await listStoredContacts(database, job.tenant.id);
   const merges = mergeContacts(distinctRows, storedContacts, job.report);
-  const { created, updated, counts } = collectChanges(merges.inFile);
-  const dependents = collectChanges(merges.outsideFile).updated;
+  const { created, updated, counts } = collectChanges(merges.inFile, hasSameValues);
+  const dependents = collectChanges(merges.outsideFile, hasSameValues).updated;
+  // The file has caught up with a staff edit, or conflicts with one.
+  const contactsWithNewAncestor = [...merges.inFile, ...merges.outsideFile]
+    .filter(
+      ({ stored, merged }) =>
+        stored &&
+        hasSameValues(stored, merged) &&
+        !isDeepStrictEqual(stored.importedFields, merged.importedFields),
+    )
+    .map(merge => merge.merged);
   return {
     counts,
     summaryLines:
       dependents.length > 0 ? [`People updated from their organization: ${dependents.length}`] : [],
-    applyChanges: write =>
-      saveContacts(write, { created, updated: [...updated, ...dependents] }, job),
+    applyChanges: async write => {
+      await saveContacts(write, { created, updated: [...updated, ...dependents] }, job);
+      await saveImportedFields(write, contactsWithNewAncestor);
+    },
   };
+}
+
+function hasSameValues(stored: StoredContact, merged: StoredContact): boolean {
+  return COMPARED_FIELDS.every(field => stored[field] === merged[field]);
 }

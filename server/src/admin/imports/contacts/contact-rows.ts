@@ -7,7 +7,7 @@ import {
   parseEmail,
   parseIdentifier,
   parseText,
-  checkNotFormattedAsNumber,
+  checkNotScientificNotation,
   validateText,
 } from '../values.js';
 
@@ -121,8 +121,12 @@ function readNames(
 }
 
 function parsePhone(cell: string): string | null {
-  checkNotFormattedAsNumber(cell);
-  return validateText(parseText(cell).normalize('NFKC'), fieldSchemas.phone);
+  checkNotScientificNotation(cell);
+  // A number format with decimals turns 5550100140 into 5550100140.00.
+  const phone = parseText(cell)
+    .normalize('NFKC')
+    .replace(/^(\d{10,})\.0+$/, '$1');
+  return validateText(phone, fieldSchemas.phone);
 }
 
 function readAddress(source: SourceRow<ContactField>): string | null | undefined {

@@ -96,15 +96,11 @@ function sortOrganizationsFirst(nodes: ContactNode[]): ContactNode[] {
 }
 
 function mergeRow({ merged: contact, organization }: ContactNode, row: ContactRow): StoredContact {
-  const fileFields = { ...row.fields };
-  // In a file of ids and companies, the company must not replace a known person's last name.
-  if (!row.source.hasColumn('lastName') && contact.firstName !== '') {
-    fileFields.lastName = undefined;
-  }
+  const fileFields = getFileFields(row, contact);
   const inheritableFields = row.organizationSourceId
     ? INHERITABLE_FIELDS
-    : contact.importedFields?.inherited;
-  const inherited = organization && inheritableFields?.filter(field => !fileFields[field]);
+    : (contact.importedFields?.inherited ?? []);
+  const inherited = inheritableFields.filter(field => !fileFields[field]);
 
   const merged = mergeFields(
     contact,
@@ -114,11 +110,24 @@ function mergeRow({ merged: contact, organization }: ContactNode, row: ContactRo
   if (getFullName(merged) === '') {
     row.source.addError('id', 'is not the id of any contact, and the row has no name');
   }
+  merged.sourceId = row.sourceId ?? contact.sourceId;
+  merged.organizationContactId = organization?.merged.id ?? null;
+  merged.importedFields.inherited = organization ? inherited : [];
+  return merged;
+}
+
+/** A file without a last name column reads as organizations, which must not rename a known person. */
+function getFileFields(
+  { fields, source }: ContactRow,
+  contact: StoredContact,
+): Partial<ContactFields> {
+  if (source.hasColumn('lastName') || contact.firstName === '') {
+    return fields;
+  }
   return {
-    ...merged,
-    sourceId: row.sourceId ?? contact.sourceId,
-    organizationContactId: organization?.merged.id ?? null,
-    importedFields: { ...merged.importedFields, inherited: inherited ?? [] },
+    ...fields,
+    lastName: undefined,
+    company: source.hasColumn('company') ? fields.company : undefined,
   };
 }
 
@@ -133,14 +142,15 @@ function refreshInheritedFields(node: ContactNode, report: ImportReport): Stored
   );
 }
 
+/** A person who has left the organization inherits empty values. */
 function getInheritedFields(
   organization: ContactNode | undefined,
-  fields: readonly (typeof INHERITABLE_FIELDS)[number][] = [],
+  fields: (typeof INHERITABLE_FIELDS)[number][],
 ): Partial<ContactFields> {
-  if (organization === undefined) {
-    return {};
-  }
-  const { company, membershipStatus } = organization.merged;
-  const values = { company: company ?? getFullName(organization.merged), membershipStatus };
+  const source = organization?.merged ?? EMPTY_FIELDS;
+  const values = {
+    company: source.company ?? (getFullName(source) || null),
+    membershipStatus: source.membershipStatus,
+  };
   return Object.fromEntries(fields.map(field => [field, values[field]]));
 }

@@ -1,5 +1,5 @@
 import { MERGED_FIELDS, type ContactFields } from './contact-rows.js';
-import type { StoredContact } from './stored-contacts.js';
+import type { ImportedFields, StoredContact } from './stored-contacts.js';
 
 export const EMPTY_FIELDS: ContactFields = {
   firstName: '',
@@ -19,7 +19,7 @@ export function mergeFields(
   contact: StoredContact,
   fileFields: Partial<ContactFields>,
   reportConflict: (message: string) => void,
-): StoredContact {
+): StoredContact & { importedFields: ImportedFields } {
   const importedFields: Partial<ContactFields> = { ...contact.importedFields };
   const changes: Partial<ContactFields> = {};
 

@@ -60,12 +60,6 @@ const CONTACT_RECORDS = `json_to_recordset($3) AS record (id uuid, "sourceId" te
   "firstName" text, "lastName" text, company text, email text, phone text, address text,
   "membershipStatus" text, "organizationContactId" uuid, "importedFields" jsonb, "searchText" text)`;
 
-/** False if only the import's own bookkeeping changes, which phones need not download. */
-const HAS_VISIBLE_CHANGE = `(first_name, last_name, contacts.company, contacts.email, contacts.phone,
-    contacts.address, membership_status, organization_contact_id)
-  IS DISTINCT FROM ("firstName", "lastName", record.company, record.email, record.phone,
-    record.address, "membershipStatus", "organizationContactId")`;
-
 /** An organization must precede its people in `created`, because of the foreign key. */
 export async function saveContacts(
   write: TenantWrite,
@@ -88,13 +82,27 @@ export async function saveContacts(
          company = record.company, email = record.email, phone = record.phone,
          address = record.address, membership_status = "membershipStatus",
          organization_contact_id = "organizationContactId", imported_fields = "importedFields",
-         search_text = "searchText",
-         updated_at = CASE WHEN ${HAS_VISIBLE_CHANGE} THEN $2 ELSE updated_at END,
-         updated_by = CASE WHEN ${HAS_VISIBLE_CHANGE} THEN NULL ELSE updated_by END
+         search_text = "searchText", updated_at = $2, updated_by = NULL
      FROM ${CONTACT_RECORDS}
      WHERE tenant_id = $1 AND contacts.id = record.id`,
     updated.map(addSearchText),
     job,
+  );
+}
+
+/** Leaves `updated_at` alone, because phones never see `imported_fields`. */
+export async function saveImportedFields(
+  write: TenantWrite,
+  contacts: StoredContact[],
+): Promise<void> {
+  await write.client.query(
+    `UPDATE contacts SET imported_fields = "importedFields"
+     FROM json_to_recordset($2) AS record (id uuid, "importedFields" jsonb)
+     WHERE tenant_id = $1 AND contacts.id = record.id`,
+    [
+      write.tenantId,
+      JSON.stringify(contacts.map(({ id, importedFields }) => ({ id, importedFields }))),
+    ],
   );
 }
 

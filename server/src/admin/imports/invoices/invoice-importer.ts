@@ -111,7 +111,7 @@ async function mergeInvoices(
 }
 
 function createInvoice(row: InvoiceRow, contactId: string): StoredInvoice {
-  if (row.paidCents === undefined && !row.source.hasColumn('status')) {
+  if (row.paidCents === undefined && !row.isVoid) {
     row.source.addError('number', 'is a new invoice, so the file needs a Paid or Balance column');
   }
   return {
