@@ -10,7 +10,7 @@ import {
 } from '../../src/Api/generated/zod.gen';
 import { type CardPayment, describePayment } from './card-payments';
 import { defineRoute, type RouteContext, RouteError } from './routing';
-import { getRecord, sortNewestFirst, updateRecord } from './tenant-records';
+import { advanceClock, getRecord, sortNewestFirst, updateRecord } from './tenant-records';
 import {
   assertPayable,
   assertPaymentsEnabled,
@@ -137,7 +137,10 @@ export const paymentRoutes = [
 
   defineRoute<void>('POST /receipts', 204, ({ records, body }) => {
     const receipt = zReceiptRequest.parse(body);
-    updateRecord(records.transactions, receipt.transactionId, { receiptEmail: receipt.email });
+    updateRecord(records.transactions, receipt.transactionId, {
+      receiptEmail: receipt.email,
+      updatedAt: advanceClock(records),
+    });
     records.sentReceipts.push(receipt);
   }),
 ];

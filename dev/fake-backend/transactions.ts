@@ -68,6 +68,7 @@ function payInvoice(records: TenantRecords, invoiceId: string, amountCents: numb
   const invoice = updateRecord(records.invoices, invoiceId, {
     paidCents: paidCents + amountCents,
     status: paidCents + amountCents === totalCents ? 'paid' : 'open',
+    updatedAt: advanceClock(records),
   });
   updateContactBalance(records, contactId);
   return invoice;
@@ -82,6 +83,7 @@ export function recordTransaction(context: RouteContext, terms: PaymentTerms): A
   const contact = contactId === null ? null : getRecord(records.contacts, contactId);
   const eventName = registration && getRecord(records.events, registration.eventId).name;
   const isCard = terms.method === 'tap' || terms.method === 'reader';
+  const writeTime = advanceClock(records);
   return insertRecord(records.transactions, {
     id: terms.id,
     tenantId: records.tenant.id,
@@ -107,6 +109,7 @@ export function recordTransaction(context: RouteContext, terms: PaymentTerms): A
     eventName,
     createdBy: staffUser.id,
     createdByName: staffUser.displayName,
-    createdAt: advanceClock(records),
+    createdAt: writeTime,
+    updatedAt: writeTime,
   });
 }

@@ -48,14 +48,17 @@ export class TestTenant {
   }
 
   addInvoice(fields: Partial<Api.Invoice> & { contactId: string }): Api.Invoice {
-    const invoice = insertRecord(this.records.invoices, factories.buildInvoice(fields));
+    const invoice = insertRecord(
+      this.records.invoices,
+      this.addWriteTime(factories.buildInvoice(fields)),
+    );
     updateContactBalance(this.records, invoice.contactId);
     return invoice;
   }
 
   addTransaction(fields: Partial<Api.Transaction> = {}): Api.Transaction {
     const transaction = factories.buildTransaction(fields, this.getStaffUser(fields.createdBy));
-    return insertRecord(this.records.transactions, transaction);
+    return insertRecord(this.records.transactions, this.addWriteTime(transaction));
   }
 
   addEvent(fields: factories.EventFields = {}): Api.Event {
@@ -87,7 +90,7 @@ export class TestTenant {
   }
 
   updateInvoice(id: string, changes: Partial<Api.Invoice>): Api.Invoice {
-    const invoice = updateRecord(this.records.invoices, id, changes);
+    const invoice = updateRecord(this.records.invoices, id, this.addWriteTime(changes));
     updateContactBalance(this.records, invoice.contactId);
     return invoice;
   }

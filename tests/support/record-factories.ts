@@ -98,6 +98,7 @@ export function buildInvoice(fields: Partial<Api.Invoice> = {}): Api.Invoice {
     paidCents: 0,
     status: 'open',
     dueDate: null,
+    updatedAt: getCurrentTime(),
     ...fields,
   };
 }
@@ -131,6 +132,7 @@ export function buildTransaction(
     createdBy: creator.id,
     createdByName: creator.displayName,
     createdAt: getCurrentTime(),
+    updatedAt: getCurrentTime(),
     ...fields,
   };
 }
