@@ -6,11 +6,12 @@ import { ErrorText } from '../Components/ErrorText';
 import type { FieldDescriptor } from '../Components/FieldForm/field-descriptor';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
 import { IconButton } from '../Components/IconButton';
+import { TextButton } from '../Components/TextButton';
 import { UnsavedChangesGuard } from '../Components/UnsavedChangesGuard';
 import type { LocalContact } from '../Storage/contacts';
 import type { ContactFieldName } from '../Storage/pending-action';
 import { MIN_TOUCH_SIZE, palette, spacing, textPresets } from '../theme';
-import { type ContactValues, INLINE_FIELDS } from './contact-fields';
+import { type ContactValues, INLINE_DETAIL_FIELDS, INLINE_NAME_FIELDS } from './contact-fields';
 import { useContactForm } from './use-contact-form';
 
 interface InlineFieldsCardProps {
@@ -24,10 +25,15 @@ export function InlineFieldsCard({
   onOpenDuplicate,
 }: InlineFieldsCardProps): ReactElement {
   const [editedName, setEditedName] = useState<ContactFieldName | null>(null);
+  // The screen's title already shows the name and company, so they start collapsed.
+  const [isExpanded, setIsExpanded] = useState(false);
+  const fields = isExpanded
+    ? [...INLINE_DETAIL_FIELDS, ...INLINE_NAME_FIELDS]
+    : INLINE_DETAIL_FIELDS;
 
   return (
     <Card style={styles.card}>
-      {INLINE_FIELDS.map((field, index) => (
+      {fields.map((field, index) => (
         <Fragment key={field.name}>
           {index > 0 && <CardDivider />}
           {field.name === editedName ? (
@@ -47,6 +53,12 @@ export function InlineFieldsCard({
           )}
         </Fragment>
       ))}
+      {!isExpanded && (
+        <>
+          <CardDivider />
+          <TextButton label="Show name and company" onPress={() => setIsExpanded(true)} />
+        </>
+      )}
     </Card>
   );
 }
@@ -120,7 +132,7 @@ function FieldEditor({ contact, field, onOpenDuplicate, onClose }: FieldEditorPr
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.tight },
+  card: { paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: 2, paddingVertical: spacing.gap },
   emptyValue: { ...textPresets.body, color: palette.mutedText },

@@ -33,12 +33,11 @@ const address = defineField('address', { inputProps: NAME_INPUT_PROPS });
 
 export const CONTACT_FORM_FIELDS = [firstName, lastName, company, email, phone, address];
 
+export const INLINE_DETAIL_FIELDS = [phone, email, address];
+
 /** Each of these is edited alone, so both name fields enforce the rule that one has text. */
-export const INLINE_FIELDS: ContactField[] = [
-  phone,
-  email,
-  address,
-  company,
+export const INLINE_NAME_FIELDS: ContactField[] = [
   firstName,
   { ...lastName, requiredMessage: NAME_REQUIRED_MESSAGE, alternativeName: 'firstName' },
+  company,
 ];

@@ -58,7 +58,7 @@ export function Sheet({
             {title}
           </Text>
           {isFullHeight ? (
-            children
+            <View style={styles.list}>{children}</View>
           ) : (
             <ScrollView contentContainerStyle={styles.section} keyboardShouldPersistTaps="handled">
               {children}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
     textAlign: 'center',
   },
+  list: { flex: 1, paddingBottom: spacing.gap },
   section: { gap: spacing.gap, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
   message: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
 });

@@ -3,6 +3,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../theme';
 
+const MIN_TEXT_WIDTH = 148;
+
 interface SplitRowProps {
   children: ReactNode;
   trailing?: ReactNode;
@@ -27,5 +29,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
     rowGap: spacing.tight,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -3,18 +3,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestTenant } from '../support/fake-tenant';
 import { renderApp } from '../support/render-app';
 import {
+  addNote,
   fillField,
   openContact,
   openTab,
   pressButton,
   submitCredentials,
 } from '../support/screen-actions';
-
-async function addNote(body: string) {
-  await pressButton('Add note');
-  await fillField('Note', body);
-  await pressButton('Save');
-}
 
 test('check 1: signing in to an empty tenant shows the empty Home screen', async () => {
   const { tenant } = await renderApp({ isSignedIn: false });

@@ -29,3 +29,11 @@ export async function openContact(name: string) {
   await pressButton(name);
   await screen.findByRole('heading', { name });
 }
+
+/** Adds a note to the open contact record. */
+export async function addNote(body: string) {
+  await pressButton('Add note');
+  await fillField('Note', body);
+  await pressButton('Save');
+  await screen.findByText(body);
+}

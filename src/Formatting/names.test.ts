@@ -1,0 +1,14 @@
+import { getDistinctCompany, getInitials } from './names';
+
+test.each([
+  ['ana maria ruiz', 'AM'],
+  ['Bailey & Finch', 'BF'],
+  ['🎂 Émile', 'É'],
+  ['', ''],
+])('getInitials maps "%s" to "%s"', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
+});
+
+test('getDistinctCompany returns null for an organization', () => {
+  expect(getDistinctCompany({ firstName: '', lastName: 'Acme', company: 'Acme' })).toBeNull();
+});
