@@ -4,6 +4,7 @@ import type { PermissionName } from '../../src/Services/device-services';
 import type { CollectionBehavior, FakeCardTerminal } from '../services/fake-card-terminal';
 import type { NetworkCondition } from '../services/fake-network';
 import type { FakePhone } from '../services/fake-phone';
+import { waitForFileWrites } from './browser-file-store';
 import { DisplayControls } from './DisplayControls';
 import { CheckboxControl, SelectControl } from './form-controls';
 import { useQueryParameter } from './use-query-parameter';
@@ -23,6 +24,8 @@ const CARD_LABELS: Record<CollectionBehavior, string> = {
   hang: 'The reader stops responding',
 };
 
+const TAP_TO_PAY_LABELS = { supported: 'Supported', unsupported: 'Not supported' };
+
 const PERMISSION_NAMES: PermissionName[] = ['camera', 'bluetooth', 'location'];
 
 const POLL_INTERVAL_MS = 200;
@@ -40,6 +43,30 @@ function setNextOutcome(cardTerminal: FakeCardTerminal, outcome: CollectionBehav
 function setTapToPaySupport(phone: FakePhone, isSupported: boolean): void {
   phone.deviceInfo.setTapToPaySupport(isSupported);
   phone.cardTerminal.supportsTapToPay = isSupported;
+}
+
+async function restartApp(): Promise<void> {
+  await waitForFileWrites();
+  location.reload();
+}
+
+/** The app checks the phone's hardware once per launch, so a change restarts it. */
+function TapToPayControl({ phone }: { phone: FakePhone }): ReactElement {
+  const [support, setSupport] = useQueryParameter('tap', TAP_TO_PAY_LABELS, 'supported');
+
+  useLayoutEffect(() => setTapToPaySupport(phone, support === 'supported'), [phone, support]);
+
+  return (
+    <SelectControl
+      label="Tap to pay"
+      optionLabels={TAP_TO_PAY_LABELS}
+      value={support}
+      onChange={newSupport => {
+        setSupport(newSupport);
+        void restartApp();
+      }}
+    />
+  );
 }
 
 function NetworkControl({ network }: Pick<FakePhone, 'network'>): ReactElement {
@@ -102,10 +129,7 @@ export function PreviewControls({ phone }: { phone: FakePhone }): ReactElement {
           value={nextOutcome}
           onChange={outcome => setNextOutcome(phone.cardTerminal, outcome)}
         />
-        <CheckboxControl
-          label="No tap-to-pay support"
-          onChange={isUnsupported => setTapToPaySupport(phone, !isUnsupported)}
-        />
+        <TapToPayControl phone={phone} />
         {PERMISSION_NAMES.map(name => (
           <CheckboxControl
             key={name}
@@ -114,7 +138,7 @@ export function PreviewControls({ phone }: { phone: FakePhone }): ReactElement {
           />
         ))}
         <DisplayControls />
-        <button onClick={() => location.reload()}>Restart the app</button>
+        <button onClick={() => void restartApp()}>Restart the app</button>
       </div>
     </>
   );

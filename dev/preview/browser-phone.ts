@@ -7,6 +7,7 @@ import { FakeCardTerminal } from '../services/fake-card-terminal';
 import { createFakePhone, type FakePhone } from '../services/fake-phone';
 import { createFakeSqlite } from '../services/fake-sqlite';
 import { createHttpPresentCard } from '../services/present-card';
+import { browserFileStore } from './browser-file-store';
 
 const KEYCHAIN_KEY = 'keychain';
 
@@ -27,7 +28,7 @@ export function createBrowserPhone(): FakePhone {
     keychain,
     sqlite: createFakeSqlite({
       sqlJsConfig: { locateFile: () => sqlWasmUrl },
-      fileStore: { readFile: indexedDb.get, writeFile: indexedDb.set },
+      fileStore: browserFileStore,
     }),
     cardTerminal: new FakeCardTerminal({
       presentCard: createHttpPresentCard(`${location.origin}/stripe-simulator`),

@@ -73,6 +73,11 @@ body > [style*='safe-area-inset-top'] {
   visibility: hidden;
 }
 
+/* An inactive tab is only covered in a browser, so the Tab key would still reach its controls. */
+#root [aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}
+
 [style*='--large-font-size'] {
   font-size: var(--large-font-size) !important;
 }

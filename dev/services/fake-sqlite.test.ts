@@ -74,7 +74,7 @@ test('restores committed rows from the file store', async () => {
   const files = new Map();
   const fileStore = {
     readFile: async (fileName: string) => files.get(fileName),
-    writeFile: async (fileName: string, bytes: Uint8Array) => {
+    writeFile: (fileName: string, bytes: Uint8Array) => {
       files.set(fileName, bytes);
     },
   };

@@ -9,9 +9,9 @@ export interface FakeSqlite extends Sqlite {
 }
 
 /** Keeps database files beyond the life of this JavaScript context. */
-interface FileStore {
+export interface FileStore {
   readFile(fileName: string): Promise<Uint8Array | undefined>;
-  writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
+  writeFile(fileName: string, bytes: Uint8Array): void;
 }
 
 interface FakeSqliteOptions {
@@ -35,9 +35,9 @@ export function createFakeSqlite({ sqlJsConfig, fileStore }: FakeSqliteOptions =
   const databases = new Map<string, Database>();
   const connections = new Map<string, SqlJsConnection>();
 
-  async function saveChanges(fileName: string, database: Database): Promise<void> {
+  function saveChanges(fileName: string, database: Database): void {
     if (fileStore !== undefined && selectNumber(database, 'SELECT total_changes()') > 0) {
-      await fileStore.writeFile(fileName, exportDatabase(database));
+      fileStore.writeFile(fileName, exportDatabase(database));
     }
   }
 

@@ -45,7 +45,7 @@ export class SqlJsConnection implements SqlDatabase {
 
   constructor(
     private readonly database: Database,
-    private readonly onCommit: () => Promise<void>,
+    private readonly onCommit: () => void,
   ) {}
 
   get isOpen(): boolean {
@@ -55,7 +55,7 @@ export class SqlJsConnection implements SqlDatabase {
   execute<Row = never>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
     return this.enqueueOperation(async () => {
       const rows = await this.runWhileOpen(() => runStatement<Row>(this.database, sql, parameters));
-      await this.onCommit();
+      this.onCommit();
       return rows;
     });
   }
@@ -81,7 +81,7 @@ export class SqlJsConnection implements SqlDatabase {
       } finally {
         isFinished = true;
       }
-      await this.onCommit();
+      this.onCommit();
       return result;
     });
   }
