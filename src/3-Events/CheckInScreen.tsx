@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.tight,
     paddingBottom: spacing.gap,
   },
-  list: { flex: 1, minHeight: 140 },
+  list: { flex: 1, minHeight: 120 },
 });
 
 /** A panel takes its content's height, and scrolls when large text would leave the list none. */

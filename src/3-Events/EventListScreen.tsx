@@ -11,7 +11,7 @@ import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { useToday } from '../Components/use-today';
 import { toLocalDate } from '../Formatting/dates';
 import type { TabStackScreenProps } from '../route-params';
-import { useDownloadEventsQuery } from '../State/download-endpoints';
+import { useDownloadEventsQuery, useSyncNowMutation } from '../State/download-endpoints';
 import { useGetEventsQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
 import { selectSyncStatus } from '../State/sync-slice';
@@ -22,11 +22,12 @@ function getStartDate(event: Event): string {
 
 export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>): ReactElement {
   const today = useToday();
-  const { lastSyncedAt } = useAppSelector(selectSyncStatus);
+  const { lastSyncedAt, isSyncing } = useAppSelector(selectSyncStatus);
   const eventsQuery = useGetEventsQuery();
   const events = eventsQuery.data;
+  const [syncNow] = useSyncNowMutation();
   // Each return to the screen downloads the counts again.
-  const download = useDownloadEventsQuery(undefined, { skip: !useIsFocused() });
+  useDownloadEventsQuery(undefined, { skip: !useIsFocused() });
 
   const openEvent = useCallback(
     (event: Event) => navigation.navigate('CheckIn', { eventId: event.id }),
@@ -62,10 +63,8 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
     if (events === undefined) {
       return <QueryFallback query={eventsQuery} />;
     }
-    if (lastSyncedAt === null && !download.isSuccess) {
-      return (
-        <FirstSyncState isSyncing={download.isFetching} onRetry={() => void download.refetch()} />
-      );
+    if (lastSyncedAt === null) {
+      return <FirstSyncState isSyncing={isSyncing} onRetry={() => void syncNow()} />;
     }
     return (
       <EmptyState
@@ -78,11 +77,7 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
 
   return (
     <Screen title="Events">
-      <SectionedList
-        sections={sections}
-        emptyState={renderEmptyState()}
-        onRefresh={download.refetch}
-      />
+      <SectionedList sections={sections} emptyState={renderEmptyState()} onRefresh={syncNow} />
     </Screen>
   );
 }

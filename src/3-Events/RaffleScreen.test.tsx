@@ -18,7 +18,7 @@ async function openRaffle(registrations, options) {
 test('counts only checked-in attendees as eligible', async () => {
   await openRaffle([GRACE, { status: 'registered' }, { status: 'pending_payment' }]);
 
-  expect(screen.getByText('Monthly Luncheon · 1 eligible')).toBeVisible();
+  expect(screen.getByText('· 1 eligible')).toBeVisible();
 });
 
 test('shows "No eligible attendees" before anyone is checked in', async () => {
@@ -57,6 +57,16 @@ test('reveals no winner until the draw is stored', async () => {
 
   releaseResponse();
   expect(await screen.findByText('Grace Kim')).toBeVisible();
+});
+
+test('draws one winner for a double tap', async () => {
+  const { backend } = await openRaffle([GRACE, NORA]);
+
+  await pressButton(/^Draw/);
+  await pressButton(/^Draw/);
+  await advanceTime(2000);
+
+  expect(backend.records.raffleDraws).toHaveLength(1);
 });
 
 test('announces the winner to screen readers', async () => {

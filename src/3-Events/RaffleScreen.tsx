@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 
 import { Avatar } from '../Components/Avatar';
 import { Button } from '../Components/Button';
@@ -11,13 +11,11 @@ import { ErrorState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { SwitchRow } from '../Components/SwitchRow';
-import { showSaveFailure } from '../Components/toasts';
 import { useKeepAwake } from '../Components/use-keep-awake';
 import { formatTime } from '../Formatting/dates';
-import { formatNumber, joinDetails } from '../Formatting/text';
+import { formatNumber } from '../Formatting/text';
 import type { RootScreenProps } from '../route-params';
-import { useServices } from '../Services/app-services';
-import { useDrawWinnerMutation, useGetRaffleQuery } from '../State/event-endpoints';
+import { useGetRaffleQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
 import { selectIsOnline } from '../State/sync-slice';
 import type { LocalEvent } from '../Storage/events';
@@ -27,9 +25,8 @@ import { MessageCard } from './event-cards';
 import { EventLoader } from './EventLoader';
 import { useRaffleDrawPolling, useRegistrationPolling } from './use-event-polling';
 import { useIsMotionReduced } from './use-is-motion-reduced';
+import { NO_ENTRANTS_MESSAGE, useRaffleDraw } from './use-raffle-draw';
 import { WinnerReveal } from './WinnerReveal';
-
-const NO_ENTRANTS_MESSAGE = 'No eligible attendees';
 
 export function RaffleScreen({ navigation, route }: RootScreenProps<'Raffle'>): ReactElement {
   return (
@@ -52,29 +49,16 @@ function renderWinnerCard({ name, company, drawnAt }: RaffleWinner): ReactElemen
 }
 
 function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }): ReactElement {
-  const { haptics } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
   const isMotionReduced = useIsMotionReduced();
   const [excludePreviousWinners, setExcludePreviousWinners] = useState(true);
   const options = { eventId: event.id, excludePreviousWinners };
   const { data: raffle, isError, refetch } = useGetRaffleQuery(options);
-  const [requestDraw, { data: draw, isLoading: isDrawing }] = useDrawWinnerMutation();
+  const { draw, isDrawing, startDraw } = useRaffleDraw(options);
   const hasNoEntrants = raffle?.eligibleCount === 0;
   useRegistrationPolling(event.id);
   useRaffleDrawPolling(event.id);
   useKeepAwake();
-
-  async function drawWinner(): Promise<void> {
-    const { data: result, error } = await requestDraw(options);
-    if (error) {
-      showSaveFailure();
-      return;
-    }
-    haptics.playHaptic(result ? 'success' : 'warning');
-    AccessibilityInfo.announceForAccessibility(
-      result ? `The winner is ${result.winner.name}` : NO_ENTRANTS_MESSAGE,
-    );
-  }
 
   function renderDrawState(): ReactElement {
     if (isError) {
@@ -123,7 +107,7 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
           <Button
             label={raffle?.winners.length ? 'Draw again' : 'Draw'}
             isBusy={isDrawing}
-            onPress={() => void drawWinner()}
+            onPress={startDraw}
           />
         </>
       }
@@ -133,9 +117,16 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
         scrollResetKey={draw?.drawId}
         header={
           <View style={styles.header}>
-            <Text style={styles.summary}>
-              {joinDetails(event.name, raffle && `${formatNumber(raffle.eligibleCount)} eligible`)}
-            </Text>
+            <View style={styles.summary}>
+              <Text style={styles.eventName} numberOfLines={1}>
+                {event.name}
+              </Text>
+              {raffle && (
+                <Text
+                  style={textPresets.detail}
+                >{` · ${formatNumber(raffle.eligibleCount)} eligible`}</Text>
+              )}
+            </View>
             <Card style={styles.drawCard}>{renderDrawState()}</Card>
             {(!isOnline || draw?.isOfflineDraw) && (
               <MessageCard
@@ -157,7 +148,8 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap },
-  summary: { ...textPresets.detail, textAlign: 'center' },
+  summary: { flexDirection: 'row', justifyContent: 'center' },
+  eventName: { ...textPresets.detail, flexShrink: 1 },
   drawCard: {
     minHeight: 250,
     alignItems: 'center',

@@ -31,14 +31,20 @@ export function ResultCard({ message, action, onOpenContact }: ResultCardProps):
   return (
     <View testID="check-in-result" style={[styles.card, { backgroundColor: color }]}>
       <View style={styles.row}>
-        <Icon name={icon} size={36} color={palette.textOnFill} />
+        <View style={styles.side}>
+          <Icon name={icon} size={32} color={palette.textOnFill} />
+        </View>
         <View style={styles.text}>
           <Text style={styles.title} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
             {message.title}
           </Text>
-          {message.detail !== '' && <Text style={styles.detail}>{message.detail}</Text>}
+          {message.detail !== '' && <DetailText text={message.detail} />}
         </View>
-        {action && <TextButton {...action} labelStyle={styles.link} />}
+        {action && (
+          <View style={styles.side}>
+            <TextButton {...action} labelStyle={styles.link} />
+          </View>
+        )}
       </View>
       {message.alerts.map(({ contactId, text }) => (
         <SplitRow
@@ -52,19 +58,30 @@ export function ResultCard({ message, action, onOpenContact }: ResultCardProps):
             />
           }
         >
-          <Text style={styles.detail}>{text}</Text>
+          <DetailText text={text} />
         </SplitRow>
       ))}
     </View>
   );
 }
 
+/** Its scaling is limited like the title's, because a result must be readable without scrolling. */
+function DetailText({ text }: { text: string }): ReactElement {
+  return (
+    <Text style={styles.detail} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.inset, borderRadius: radii.card },
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.inset },
-  text: { flex: 1, paddingVertical: spacing.gap },
+  card: { paddingHorizontal: 10, borderRadius: radii.card },
+  row: { flexDirection: 'row', columnGap: spacing.gap },
+  // The height of a two-line result, so that a longer one keeps its icon and action at the top.
+  side: { height: 60, justifyContent: 'center' },
+  text: { flex: 1, justifyContent: 'center', paddingVertical: spacing.gap },
   title: { ...textPresets.cardTitle, color: palette.textOnFill },
-  detail: { ...textPresets.body, color: palette.textOnFill },
+  detail: { ...textPresets.body, fontSize: 14, color: palette.textOnFill },
   link: { color: palette.textOnFill, textDecorationLine: 'underline' },
   alert: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.scrim },
 });

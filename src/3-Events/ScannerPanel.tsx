@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: palette.sheet,
   },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   hint: {
     ...textPresets.detail,
     alignSelf: 'center',
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     color: palette.text,
     backgroundColor: palette.scrim,
   },
-  viewfinder: { position: 'absolute', height: '76%', aspectRatio: 1 },
+  viewfinder: { position: 'absolute', height: '76%', minHeight: 48, aspectRatio: 1 },
   corner: {
     position: 'absolute',
     width: '25%',

@@ -38,5 +38,5 @@ export function TicketTypePicker({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.gap },
+  group: { gap: spacing.gap, paddingBottom: spacing.gap },
 });

@@ -48,7 +48,7 @@ test('warns when the picked contact is already registered', async () => {
   const registrations = [{ name: 'Ana Ruiz', contactId: tenant.addContact().id }];
   await openWalkUp([FREE_TICKET], { tenant, registrations });
 
-  await pickContact('None');
+  await pickContact('Ana Ruiz');
 
   expect(await screen.findByText(/^Ana Ruiz is already on/)).toBeVisible();
 });

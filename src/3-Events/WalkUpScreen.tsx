@@ -140,6 +140,17 @@ function WalkUpForm({
       }
     >
       <ScrollBody>
+        <TicketTypePicker
+          ticketTypes={ticketTypes}
+          selectedId={ticketType?.id}
+          onSelect={ticketTypeId => {
+            setSelectedTypeId(ticketTypeId);
+            setSubmitError(null);
+          }}
+        />
+        {hasHiddenPaidTypes && (
+          <MessageCard icon="information-outline" message={FREE_ONLY_MESSAGE} />
+        )}
         <ContactPicker
           label="Existing contact"
           contact={contact}
@@ -153,17 +164,6 @@ function WalkUpForm({
           />
         )}
         <FieldForm form={form} fields={WALK_UP_FIELDS} />
-        <TicketTypePicker
-          ticketTypes={ticketTypes}
-          selectedId={ticketType?.id}
-          onSelect={ticketTypeId => {
-            setSelectedTypeId(ticketTypeId);
-            setSubmitError(null);
-          }}
-        />
-        {hasHiddenPaidTypes && (
-          <MessageCard icon="information-outline" message={FREE_ONLY_MESSAGE} />
-        )}
       </ScrollBody>
       <UnsavedChangesGuard isActive={isDirty && !isSubmitting} />
     </Screen>

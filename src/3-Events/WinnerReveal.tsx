@@ -26,6 +26,7 @@ export function WinnerReveal({ winner, isAnimated }: WinnerRevealProps): ReactEl
 
   return (
     <>
+      {isAnimated && <ConfettiBurst />}
       <Animated.View style={[styles.content, { transform: [{ scale }] }]}>
         <Icon name="trophy-outline" size={72} color={palette.warning} />
         <Text style={styles.caption} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
@@ -34,7 +35,7 @@ export function WinnerReveal({ winner, isAnimated }: WinnerRevealProps): ReactEl
         <Text
           testID="raffle-winner"
           role="heading"
-          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          maxFontSizeMultiplier={1}
           style={[styles.name, winner.name.length > LONG_NAME_LENGTH && styles.longName]}
         >
           {winner.name}
@@ -45,7 +46,6 @@ export function WinnerReveal({ winner, isAnimated }: WinnerRevealProps): ReactEl
           </Text>
         )}
       </Animated.View>
-      {isAnimated && <ConfettiBurst />}
     </>
   );
 }

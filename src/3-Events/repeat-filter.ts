@@ -6,7 +6,7 @@ export function createRepeatFilter(intervalMs: number): (key: string) => boolean
   const lastReportTimes = new Map<string, number>();
 
   return key => {
-    const now = performance.now();
+    const now = Date.now();
     const lastReportTime = lastReportTimes.get(key);
     lastReportTimes.set(key, now);
     return lastReportTime === undefined || now - lastReportTime >= intervalMs;

@@ -24,7 +24,8 @@ test.each([
   ['Lapsed', null, true, 0],
   ['Balance $350.00', null, false, 35_000],
   ['Lapsed · balance $350.00', null, true, 35_000],
-  ['Acme Tool · Lapsed · balance $350.00', 'Acme Tool', true, 35_000],
+  ['Balance $25.00', 'Acme Tool', false, 2500],
+  ['Acme Holdings · Lapsed · balance $350.00', 'Acme Holdings', true, 35_000],
 ])('formats the alert %s', (expectedText, organizationName, isLapsed, balanceCents) => {
   const alerts = [{ contactId: 'contact', organizationName, isLapsed, balanceCents }];
 

@@ -23,13 +23,15 @@ function formatTicketName({ name }: TicketType): string {
   return /ticket/i.test(name) ? name : `${name} ticket`;
 }
 
-function formatAlert({ organizationName, isLapsed, balanceCents }: MembershipAlert): string {
-  const balanceLabel = organizationName === null && !isLapsed ? 'Balance' : 'balance';
-  return joinDetails(
-    organizationName,
+/** Names the alert's organization, unless it is `impliedCompany`. */
+function formatAlert(alert: MembershipAlert, impliedCompany: string | null): string {
+  const { organizationName, isLapsed, balanceCents } = alert;
+  const prefix = joinDetails(
+    organizationName !== impliedCompany && organizationName,
     isLapsed && 'Lapsed',
-    balanceCents > 0 && `${balanceLabel} ${formatCents(balanceCents)}`,
   );
+  const balanceLabel = prefix === '' ? 'Balance' : 'balance';
+  return joinDetails(prefix, balanceCents > 0 && `${balanceLabel} ${formatCents(balanceCents)}`);
 }
 
 function formatUnknownCodeDetail({ isListStale, listUpdatedAt }: UnknownCodeResult): string {
@@ -55,7 +57,7 @@ export function buildResultMessage(
         detail: joinDetails(company, ticketType && formatTicketName(ticketType)),
         alerts: result.alerts.map(alert => ({
           contactId: alert.contactId,
-          text: formatAlert(alert),
+          text: formatAlert(alert, result.alerts.length === 1 ? company : null),
         })),
       };
     }

@@ -1,5 +1,5 @@
 import type { Registration, StaffUser } from '../Api/generated';
-import type { SqlExecutor, SqlValue } from '../Services/sqlite';
+import type { SqlExecutor } from '../Services/sqlite';
 import { selectRecords } from './cached-records';
 import type { PendingAction } from './pending-action';
 import { buildRegistrationSearchText } from './search-text';

@@ -87,7 +87,7 @@ export async function checkInByCode(
   session: EventSession,
   { eventId, code }: Scan,
 ): Promise<CheckInResult> {
-  const deadline = performance.now() + DECISION_TIMEOUT_MS;
+  const deadline = Date.now() + DECISION_TIMEOUT_MS;
   // Imports trim each code, and some QR generators append a line break.
   const qrCode = code.trim();
   let attendee = await findAttendeeByCode(session, eventId, qrCode);
@@ -99,7 +99,7 @@ export async function checkInByCode(
       return { kind: 'unknownCode', isListStale: !isRefreshed, listUpdatedAt: completedAt };
     }
   }
-  return decideCheckIn(session, attendee, Math.max(0, deadline - performance.now()));
+  return decideCheckIn(session, attendee, Math.max(0, deadline - Date.now()));
 }
 
 /** Undoes `attendee.checkInId` only, so that a colleague's check-in of the same ticket stands. */
