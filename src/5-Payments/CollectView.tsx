@@ -38,12 +38,12 @@ function describePrompt(method: PaymentMethod, prompt: ReaderPrompt | null): str
   return PROMPT_MESSAGES[prompt ?? 'present_card'];
 }
 
-function describePreparation(method: PaymentMethod, updateProgress: number | null): string {
-  if (updateProgress === null) {
+function describePreparation(method: PaymentMethod, reader: ReaderState): string {
+  if (reader.updateProgress === null) {
     return method === 'tap' ? 'Starting tap to pay' : 'Connecting to the card reader';
   }
-  const activity = method === 'tap' ? 'Setting up tap to pay' : 'Updating the reader';
-  return `${activity} · ${formatPercentage(updateProgress)}`;
+  const activity = reader.method === 'tap' ? 'Setting up tap to pay' : 'Updating the reader';
+  return `${activity} · ${formatPercentage(reader.updateProgress)}`;
 }
 
 function describeProgress(
@@ -53,7 +53,7 @@ function describeProgress(
 ): { title: string; detail: string } {
   switch (status) {
     case 'preparing':
-      return { title: 'Getting ready', detail: describePreparation(method, reader.updateProgress) };
+      return { title: 'Getting ready', detail: describePreparation(method, reader) };
     case 'collecting':
       return { title: 'Present card', detail: describePrompt(method, reader.prompt) };
     case 'authorizing':
@@ -85,7 +85,7 @@ export function CollectView({ status, terms, onCancel }: CollectViewProps): Reac
 
   return (
     <StatusLayout
-      icon={METHOD_ICONS[terms.method]}
+      icon={status === 'collecting' ? METHOD_ICONS[terms.method] : 'timer-sand'}
       amountCents={terms.amountCents}
       {...describeProgress(status, terms.method, reader)}
       footer={

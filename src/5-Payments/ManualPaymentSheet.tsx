@@ -43,7 +43,7 @@ export function ManualPaymentSheet({
         </>
       }
     >
-      <SheetMessage>{`${formatAmountAndPayer(terms)}. Once recorded, it can't be undone in Lapel.`}</SheetMessage>
+      <SheetMessage>{`This records ${formatAmountAndPayer(terms)}. It can't be undone in Lapel.`}</SheetMessage>
       {isCheck && <FieldForm form={form} fields={CHECK_FIELDS} autoFocus />}
     </Sheet>
   );

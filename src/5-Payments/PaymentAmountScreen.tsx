@@ -68,7 +68,7 @@ function PaymentSteps({ subject, title, onClose }: PaymentStepsProps): ReactElem
 
   // A payment under way finishes, whatever has since happened to the tenant or the subject.
   if (step !== null) {
-    return <PaymentStepView flow={flow} step={step} canRetry onClose={onClose} />;
+    return <PaymentStepView flow={flow} step={step} isRecovered={false} onClose={onClose} />;
   }
   const problemCode = paymentsEnabled ? getNotPayableReason(subject) : 'payments_disabled';
   if (problemCode !== null) {

@@ -19,15 +19,15 @@ const HAPTICS: Partial<Record<PaymentStep['status'], HapticKind>> = {
 interface PaymentStepViewProps {
   flow: PaymentFlow;
   step: PaymentStep;
-  /** False for a recovered payment, which has no amount form to return to. */
-  canRetry: boolean;
+  /** A recovered payment has no amount form to return to. */
+  isRecovered: boolean;
   onClose: () => void;
 }
 
 export function PaymentStepView({
   flow,
   step,
-  canRetry,
+  isRecovered,
   onClose,
 }: PaymentStepViewProps): ReactElement {
   const { haptics } = useServices();
@@ -46,6 +46,9 @@ export function PaymentStepView({
         amountCents !== terms.amountCents || isCardMethod(method) !== isCardMethod(terms.method);
       return (
         <ReceiptView transaction={step.transaction} onDone={onClose}>
+          {isRecovered && (
+            <WarningCard title="An earlier payment went through" message="Don't take it again." />
+          )}
           {isEarlierAttempt && (
             <WarningCard
               title="The card was charged after all"
@@ -61,7 +64,7 @@ export function PaymentStepView({
           flow={flow}
           terms={terms}
           problem={step.problem}
-          canRetry={canRetry}
+          isRecovered={isRecovered}
           onClose={onClose}
         />
       );

@@ -105,7 +105,9 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
             <Icon name="check-circle" size={72} color={palette.success} />
           )}
           <LargeAmount amountCents={transaction.amountCents} />
-          <Text style={styles.payer}>{describePayer(transaction)}</Text>
+          <Text numberOfLines={3} style={styles.payer}>
+            {describePayer(transaction)}
+          </Text>
         </View>
         <DetailsCard rows={getDetailRows(transaction)} />
         {canSend && <FieldForm form={form} fields={RECEIPT_FIELDS} onSubmit={submitForm} />}

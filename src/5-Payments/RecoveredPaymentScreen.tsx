@@ -28,6 +28,6 @@ export function RecoveredPaymentScreen({
     );
   }
   return (
-    <PaymentStepView flow={flow} step={step} canRetry={false} onClose={() => navigation.goBack()} />
+    <PaymentStepView flow={flow} step={step} isRecovered onClose={() => navigation.goBack()} />
   );
 }

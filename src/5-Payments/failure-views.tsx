@@ -23,23 +23,23 @@ interface OutcomeViewProps {
 
 interface FailureViewProps extends OutcomeViewProps {
   problem: PaymentProblem;
-  canRetry: boolean;
+  isRecovered: boolean;
 }
 
 export function FailureView({
   flow,
   terms,
   problem,
-  canRetry,
+  isRecovered,
   onClose,
 }: FailureViewProps): ReactElement {
   const { title, message, remedy } = describeProblem(problem);
   const isCard = isCardMethod(terms.method);
   // Without the form behind it, the screen has to say whose payment this was.
-  const amountText = canRetry ? formatCents(terms.amountCents) : formatAmountAndPayer(terms);
+  const amountText = isRecovered ? formatAmountAndPayer(terms) : formatCents(terms.amountCents);
 
   function renderFooter(): ReactElement {
-    if (!canRetry || remedy === 'none') {
+    if (isRecovered || remedy === 'none') {
       return <Button label="Done" onPress={onClose} />;
     }
     if (remedy === 'changeAmount') {
@@ -107,7 +107,7 @@ export function DecisionView({ flow, terms }: Omit<OutcomeViewProps, 'onClose'>)
       }
       footer={
         <>
-          <Button label="Complete payment" onPress={() => void flow.completePayment()} />
+          <Button label="Complete" onPress={() => void flow.completePayment()} />
           <Button label="Cancel payment" kind="outline" onPress={() => void flow.cancelPayment()} />
         </>
       }

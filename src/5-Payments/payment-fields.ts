@@ -16,7 +16,7 @@ export const DESCRIPTION_FIELDS: FieldDescriptor<PaymentValues>[] = [
     name: 'description',
     label: 'Description',
     schema: zTransactionRequest.shape.description,
-    inputProps: { placeholder: 'Optional, shown on the receipt', autoComplete: 'off' },
+    inputProps: { placeholder: 'Optional', autoComplete: 'off' },
   },
 ];
 

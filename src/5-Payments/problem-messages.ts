@@ -52,8 +52,8 @@ const PROBLEM_MESSAGES: Record<ProblemCode, ProblemMessage> = {
     message: 'Check Wi-Fi or cellular data, then try again.',
   },
   cancellation_unconfirmed: {
-    title: 'Card payment still open',
-    message: "Lapel couldn't cancel the card attempt. Check the connection, then try again.",
+    title: 'Earlier attempt still open',
+    message: "Lapel couldn't cancel it. Check the connection, then try again.",
   },
   processor_unavailable: {
     title: 'Card payments are down',

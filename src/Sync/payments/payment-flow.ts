@@ -72,7 +72,7 @@ export class PaymentFlow {
 
   /** Starts an attempt. It is ignored unless the previous attempt is known not to be charged. */
   async submitPayment(terms: PaymentTerms): Promise<void> {
-    if (this.step === null || this.step.status === 'notCharged') {
+    if (this.isNotCharged()) {
       await this.runOperation(terms, onProgress => this.runAttempt(terms, onProgress));
     }
   }
@@ -125,19 +125,28 @@ export class PaymentFlow {
 
   /** Hands a payment that has not succeeded to reconciliation, which cancels it if it is not charged. */
   async closeFlow(): Promise<void> {
-    const { payment, step, resumeReconciliation } = this;
-    const { database } = this.context;
+    const { payment, resumeReconciliation } = this;
     this.resumeReconciliation = null;
     this.cancelCollection();
-    // After a failed write the payment is still stored, so reconciliation shows it again.
-    if (payment !== null && step?.status === 'succeeded') {
-      await Promise.allSettled([deleteUnfinishedPayment(database, payment.id)]);
-    } else if (payment !== null && (step === null || step.status === 'notCharged')) {
-      await Promise.allSettled([
-        saveUnfinishedPayment(database, { ...payment, isAbandoned: true }),
-      ]);
+    if (payment !== null) {
+      await this.releasePayment(payment).catch(() =>
+        this.context.paymentReconciler.deferPayment(payment.id),
+      );
     }
     await resumeReconciliation?.();
+  }
+
+  private async releasePayment(payment: UnfinishedPayment): Promise<void> {
+    const { database } = this.context;
+    if (this.step?.status === 'succeeded') {
+      await deleteUnfinishedPayment(database, payment.id);
+    } else if (this.isNotCharged()) {
+      await saveUnfinishedPayment(database, { ...payment, isAbandoned: true });
+    }
+  }
+
+  private isNotCharged(): boolean {
+    return this.step === null || this.step.status === 'notCharged';
   }
 
   private async runAttempt(

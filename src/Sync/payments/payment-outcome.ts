@@ -20,7 +20,7 @@ export interface PaymentProblem {
   payableCents?: number | null;
 }
 
-export interface NotChargedOutcome {
+interface NotChargedOutcome {
   status: 'notCharged';
   problem: PaymentProblem;
   /** The server has ended or refused the payment, so another attempt needs a new id. */

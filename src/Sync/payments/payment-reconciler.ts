@@ -19,6 +19,7 @@ export interface ReconciledPayment {
  */
 export class PaymentReconciler {
   private readonly retryTimer: BackoffTimer;
+  private readonly deferredIds = new Set<string>();
   private pauseCount = 0;
   /** A run reports only while it is the latest, so a finished payment cannot be reported again. */
   private latestRunId = 0;
@@ -55,9 +56,15 @@ export class PaymentReconciler {
     };
   }
 
+  /** Skips a payment until the next launch. One whose row cannot be written would reopen forever. */
+  deferPayment(paymentId: string): void {
+    this.deferredIds.add(paymentId);
+  }
+
   /** Resolves to whether every outcome is known. */
   private async runReconciliation(runId: number): Promise<boolean> {
-    const payments = await listUnfinishedPayments(this.context.database);
+    const storedPayments = await listUnfinishedPayments(this.context.database);
+    const payments = storedPayments.filter(({ id }) => !this.deferredIds.has(id));
     this.reportPayments(
       runId,
       payments.map(payment => ({ payment, outcome: { status: 'unknown' } })),
