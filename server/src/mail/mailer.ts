@@ -3,7 +3,6 @@ import pTimeout from 'p-timeout';
 
 import { INLINE_IMAGE_CID, type MailContent, renderHtml, renderText } from './mail-content.js';
 
-const CONNECTION_TIMEOUT_MS = 5_000;
 /** Bounds the whole SMTP exchange, so that a route responds inside the app's 15 s timeout. */
 const SEND_TIMEOUT_MS = 10_000;
 
@@ -21,7 +20,8 @@ export interface Mailer {
 export function createMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    // These close a silent connection. pTimeout below also covers a server that responds slowly.
+    connectionTimeout: SEND_TIMEOUT_MS,
     socketTimeout: SEND_TIMEOUT_MS,
   });
 
