@@ -47,7 +47,7 @@ const boundaryZones = [
   },
 ];
 
-const HERMES_MESSAGE = 'Hermes does not implement it.';
+const HERMES_MESSAGE = 'Neither Hermes nor React Native implements it.';
 const hermesRules = {
   'no-restricted-globals': [
     'error',
@@ -64,7 +64,10 @@ const hermesRules = {
   'no-restricted-properties': [
     'error',
     ...[
+      { property: 'throwIfAborted' },
       { property: 'toSorted' },
+      { object: 'AbortSignal' },
+      { object: 'URL', property: 'canParse' },
       { object: 'Array', property: 'fromAsync' },
       { object: 'Object', property: 'groupBy' },
       { object: 'Map', property: 'groupBy' },
@@ -113,6 +116,11 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // The two entry points contain JSX, which ESLint's own parser does not count as a use.
+    files: ['index.js', 'dev/index.js'],
+    languageOptions: { parser: typescript.parser },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],

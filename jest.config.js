@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** These packages publish ES modules or Flow, which Jest can only run through Babel. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -32,6 +34,9 @@ function createScreenProject(platform) {
 module.exports = {
   // The first test of a file also pays for transforming React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which is half of a 2-core CI machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createScreenProject('ios'),
     createScreenProject('android'),

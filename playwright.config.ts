@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './tests/e2e/support/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: 2,
   reporter: 'list',
   // Only a failing test waits this long. A loaded 2-core machine exceeds the defaults.
   timeout: 180_000,

@@ -41,5 +41,9 @@ export async function stopRealServer() {
 }
 
 export function getRealServer(): RealServer {
-  return JSON.parse(process.env.LAPEL_REAL_SERVER);
+  const serializedServer = process.env.LAPEL_REAL_SERVER;
+  if (serializedServer === undefined) {
+    throw new Error('getRealServer was called before startRealServer');
+  }
+  return JSON.parse(serializedServer);
 }
