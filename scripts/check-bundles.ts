@@ -13,6 +13,9 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
 );
 
+/** The package's only Linux binary is for x64. Its macOS binary is universal. */
+const IS_HERMESC_AVAILABLE = process.platform === 'darwin' || process.arch === 'x64';
+
 /** These bundles are never installed, so any https address serves. */
 const API_URL = 'https://lapel.example.org';
 
@@ -24,6 +27,7 @@ function buildBundle(platform: string, bundlePath: string, sourceMapPath: string
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
   ];
   execFileSync('node_modules/.bin/react-native', ['bundle', ...options], {
     env: { ...process.env, API_URL },
@@ -53,10 +57,14 @@ function checkBundle(platform: string): void {
   if (devModules.length > 0) {
     throw new Error(`The ${platform} release bundle contains ${devModules.join(', ')}`);
   }
-  compileBytecode(bundlePath, bytecodePath);
 
   console.log(`\n${platform}: ${sourceMap.sources.length} modules, none from dev/`);
-  printSize('Hermes bytecode', statSync(bytecodePath).size);
+  if (IS_HERMESC_AVAILABLE) {
+    compileBytecode(bundlePath, bytecodePath);
+    printSize('Hermes bytecode', statSync(bytecodePath).size);
+  } else {
+    console.log(`Not compiled: hermesc has no binary for ${process.platform}-${process.arch}`);
+  }
   printSize('JavaScript, unminified, whose largest parts are:', statSync(bundlePath).size);
   const packageSizes = measurePackageSizes(readFileSync(bundlePath, 'utf8'), sourceMap);
   for (const { name, byteCount } of packageSizes.slice(0, LISTED_PACKAGE_COUNT)) {
