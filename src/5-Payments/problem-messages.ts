@@ -9,7 +9,7 @@ export interface ProblemMessage {
   remedy?: 'openSettings' | 'changeAmount' | 'none';
 }
 
-/** `lost_card`, `stolen_card` and `fraudulent` are absent on purpose: Stripe advises a plain decline. */
+/** `lost_card`, `stolen_card` and `fraudulent` read as a plain decline: the cardholder may see it. */
 const DECLINE_MESSAGES = new Map<string | null | undefined, string>([
   ['insufficient_funds', 'The card has insufficient funds.'],
   ['expired_card', 'The card has expired.'],
