@@ -5,6 +5,7 @@ import { getResultCard, openCheckIn } from '../../tests/support/event-actions';
 import { advanceTime } from '../../tests/support/render-app';
 import { fillField, openTab, pressButton } from '../../tests/support/screen-actions';
 import * as rowCard from '../Components/RowCard';
+import * as registrationQueries from '../Storage/registrations';
 
 const FEED_ROUTE = /^GET .*registrations$/;
 const ACME_ATTENDEES = [
@@ -28,6 +29,25 @@ function showKeyboard() {
   const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
   const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
   act(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+}
+
+function buildGuests(guestCount) {
+  return Array.from({ length: guestCount }, (_, index) => ({
+    name: `Guest ${10_000 + index}`,
+    qrCode: `TICKET-${index}`,
+  }));
+}
+
+function getGuestRows() {
+  return screen.getAllByText(/^Guest \d+$/);
+}
+
+/** FlashList's Jest setup makes each row 100 points high. */
+async function scrollToOffsets(...offsets) {
+  for (const offset of offsets) {
+    fireEvent.scroll(getGuestRows()[0], { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+    await advanceTime(500);
+  }
 }
 
 afterEach(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
@@ -82,6 +102,22 @@ test("asks for a connection when a later event's attendees are not cached", asyn
   expect(await screen.findByText('No attendee list yet')).toBeVisible();
 });
 
+test('loads the next page when the end is reached during a refetch', async () => {
+  const { tenant, registrations } = await openCheckIn(buildGuests(100));
+  const readSpy = jest
+    .spyOn(registrationQueries, 'listPendingAttendees')
+    .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 2000, [])));
+  tenant.updateRegistration(registrations[99].id, { status: 'checked_in' });
+  await advanceTime(5000);
+  readSpy.mockRestore();
+
+  await scrollToOffsets(2000, 4000);
+  await advanceTime(2000);
+  await scrollToOffsets(6000);
+
+  expect(screen.getByText('Guest 10060')).toBeOnTheScreen();
+});
+
 describe('polling', () => {
   test("counts another phone's check-in within 5 seconds", async () => {
     const { tenant, registrations } = await openCheckIn(ACME_ATTENDEES);
@@ -127,26 +163,17 @@ describe('rendering', () => {
   });
 
   async function countMountedRows(registrationCount) {
-    const { scanCode } = await openCheckIn(
-      Array.from({ length: registrationCount }, (_, index) => ({
-        name: `Guest ${10_000 + index}`,
-        qrCode: `TICKET-${index}`,
-      })),
-    );
-    const getRows = () => screen.getAllByText(/^Guest \d+$/);
-    const openedCount = getRows().length;
+    const { scanCode } = await openCheckIn(buildGuests(registrationCount));
+    const openedCount = getGuestRows().length;
 
-    for (const offset of [2000, 4000, 6000]) {
-      fireEvent.scroll(getRows()[0], { nativeEvent: { contentOffset: { x: 0, y: offset } } });
-      await advanceTime(500);
-    }
+    await scrollToOffsets(2000, 4000, 6000);
     expect(screen.getByText('Guest 10060')).toBeOnTheScreen();
-    const scrolledCount = getRows().length;
+    const scrolledCount = getGuestRows().length;
 
     await fillField('Search attendees', 'guest 1');
     await scanCode(`TICKET-${registrationCount - 2}`);
     await screen.findByText(/^1 of .* checked in$/);
-    const searchedCount = getRows().length;
+    const searchedCount = getGuestRows().length;
     screen.unmount();
     return { openedCount, scrolledCount, searchedCount };
   }

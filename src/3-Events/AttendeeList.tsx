@@ -6,6 +6,7 @@ import { SearchPill } from '../Components/SectionedList/SearchPill';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { cleanText } from '../Formatting/text';
 import { useSearchAttendeesInfiniteQuery } from '../State/event-endpoints';
+import { useLoadNextPage } from '../State/use-load-next-page';
 import type { Attendee } from '../Storage/registrations';
 import { AttendeeCard } from './event-cards';
 import { useRegistrationPolling } from './use-event-polling';
@@ -27,6 +28,7 @@ export const AttendeeList = memo(function AttendeeList({
   const query = cleanText(searchText);
   const hasPollFailed = useRegistrationPolling(eventId);
   const search = useSearchAttendeesInfiniteQuery({ eventId, query });
+  const loadNextPage = useLoadNextPage(search, query);
   const pages = search.data?.pages;
 
   const sections = useMemo(
@@ -75,7 +77,7 @@ export const AttendeeList = memo(function AttendeeList({
         sections={sections}
         scrollResetKey={query}
         emptyState={renderEmptyState()}
-        onEndReached={search.hasNextPage ? () => void search.fetchNextPage() : undefined}
+        onEndReached={loadNextPage}
       />
     </>
   );

@@ -32,7 +32,7 @@ test('counts previous winners again when exclusion is turned off', async () => {
   await drawWinner();
   await screen.findByText(/0 eligible$/);
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Exclude previous winners'), 'valueChange', false);
 
   expect(await screen.findByText(/1 eligible$/)).toBeVisible();
 });

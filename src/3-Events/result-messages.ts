@@ -34,13 +34,22 @@ function formatAlert(alert: MembershipAlert, impliedCompany: string | null): str
   return joinDetails(prefix, balanceCents > 0 && `${balanceLabel} ${formatCents(balanceCents)}`);
 }
 
-function formatUnknownCodeDetail({ isListStale, listUpdatedAt }: UnknownCodeResult): string {
+function describeUnknownCode({
+  isListStale,
+  listUpdatedAt,
+}: UnknownCodeResult): Pick<ResultMessage, 'title' | 'detail'> {
   if (listUpdatedAt === null) {
-    return "The attendee list hasn't finished downloading.";
+    return {
+      title: "Can't check this code yet",
+      detail: "The attendee list hasn't finished downloading.",
+    };
   }
-  return isListStale
-    ? `Offline. List last updated: ${formatDayAndTime(listUpdatedAt)}`
-    : 'Try searching by name.';
+  return {
+    title: 'Code not found for this event',
+    detail: isListStale
+      ? `Offline. List last updated: ${formatDayAndTime(listUpdatedAt)}`
+      : 'Try searching by name.',
+  };
 }
 
 export function buildResultMessage(
@@ -71,12 +80,7 @@ export function buildResultMessage(
     case 'undone':
       return { tone: 'undo', title: result.attendee.name, detail: 'Check-in undone', alerts: [] };
     case 'unknownCode':
-      return {
-        tone: 'refusal',
-        title: 'Code not found for this event',
-        detail: formatUnknownCodeDetail(result),
-        alerts: [],
-      };
+      return { tone: 'refusal', ...describeUnknownCode(result), alerts: [] };
     case 'failed':
       return { tone: 'refusal', title: 'Not saved', detail: SAVE_FAILED_MESSAGE, alerts: [] };
   }
