@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { LevelWithSilent } from 'pino';
 import type { MembershipClient } from '../src/auth/membership-client.js';
-import { REQUEST_TIMEOUTS, createPool } from '../src/database/pool.js';
+import { REQUEST_POOL_OPTIONS, createPool } from '../src/database/pool.js';
 import { createLogger } from '../src/http/logging.js';
 import { startServer } from '../src/server.js';
 import { prepareDatabase } from './databases.js';
@@ -34,7 +34,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const { databaseUrl, encryptionKey, logLevel = 'warn' } = options;
   await prepareDatabase(databaseUrl);
   const standIns = await startStandIns(options);
-  const pool = createPool(databaseUrl, REQUEST_TIMEOUTS);
+  const pool = createPool(databaseUrl, REQUEST_POOL_OPTIONS);
   await options.seedDatabase?.(standIns, pool);
 
   const logger = createLogger(logLevel);

@@ -6,7 +6,7 @@ import { MAX_BODY_BYTES, rejectUnknownRoute, sendErrorResponse } from './http/er
 import { createRequestLogger } from './http/logging.js';
 import { operations } from './operations.js';
 
-export function createApp(dependencies: AppDependencies): Express {
+export function createApp(dependencies: AppDependencies, servedOperations = operations): Express {
   const app = express();
   app.set('trust proxy', dependencies.trustProxy);
   app.set('etag', false);
@@ -18,7 +18,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use('/webhooks', express.raw(bodyOptions));
   app.use(express.json(bodyOptions));
 
-  for (const operation of operations) {
+  for (const operation of servedOperations) {
     app[operation.method](operation.path, async (request, response) => {
       const body = await operation.handleRequest(request, dependencies);
       response.status(operation.status ?? 200).json(body);

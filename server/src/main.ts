@@ -1,6 +1,6 @@
 import { createMembershipClient } from './auth/membership-client.js';
 import { parseEnvironment, serverEnvironmentSchema } from './config.js';
-import { REQUEST_TIMEOUTS, createPool } from './database/pool.js';
+import { REQUEST_POOL_OPTIONS, createPool } from './database/pool.js';
 import { exitWithError } from './exit.js';
 import { createLogger } from './http/logging.js';
 import { createMailer } from './mail/mailer.js';
@@ -12,7 +12,7 @@ async function runServer(): Promise<void> {
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: signingSecret } = environment;
   const server = await startServer(
     {
-      pool: createPool(environment.DATABASE_URL, REQUEST_TIMEOUTS),
+      pool: createPool(environment.DATABASE_URL, REQUEST_POOL_OPTIONS),
       logger: createLogger('info'),
       membershipClient: createMembershipClient(environment.ENCRYPTION_KEY),
       mailer: createMailer(environment.SMTP_URL, environment.MAIL_FROM),

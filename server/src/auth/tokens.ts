@@ -61,10 +61,13 @@ export async function authenticateRequest(database: Queryable, request: Request)
   }
   const caller = await queryOptionalRow<Caller>(
     database,
-    `SELECT token.tenant_id AS "tenantId", token.staff_user_id AS "staffUserId"
-     FROM access_tokens token
-     JOIN staff_users staff ON (staff.tenant_id, staff.id) = (token.tenant_id, token.staff_user_id)
-     WHERE token.token_hash = $1 AND token.expires_at > now() AND staff.disabled_at IS NULL`,
+    {
+      name: 'authenticate',
+      text: `SELECT token.tenant_id AS "tenantId", token.staff_user_id AS "staffUserId"
+             FROM access_tokens token
+             JOIN staff_users staff ON (staff.tenant_id, staff.id) = (token.tenant_id, token.staff_user_id)
+             WHERE token.token_hash = $1 AND token.expires_at > now() AND staff.disabled_at IS NULL`,
+    },
     [hashToken(accessToken)],
   );
   if (caller === null) {

@@ -8,6 +8,9 @@ import { buildSearchText, parseSearchWords } from './search-text.js';
 
 export const SEARCH_RESULT_LIMIT = 50;
 
+/** Each trigram costs an index lookup, and those of an email's domain narrow the search little. */
+const INDEXED_PREFIX_LENGTH = 10;
+
 export const CONTACT_COLUMNS = `
   id, tenant_id AS "tenantId", first_name AS "firstName", last_name AS "lastName", company, email,
   phone, address, membership_status AS "membershipStatus", balance_cents AS "balanceCents",
@@ -46,17 +49,23 @@ export function searchContacts(
   tenantId: string,
   query: string,
 ): Promise<Contact[]> {
-  const patterns = parseSearchWords(query).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  // The trigram index supports separate LIKE conditions, but not LIKE ALL over an array.
-  const conditions = patterns.map((_, index) => `AND search_text LIKE $${index + 2}`);
+  const words = parseSearchWords(query);
+  const prefixes = words.map(word => [...word].slice(0, INDEXED_PREFIX_LENGTH).join(''));
+  const longWords = words.filter(word => !prefixes.includes(word));
+  // The trigram index serves each separate LIKE condition. LIKE ALL only filters the rows found.
+  const prefixConditions = prefixes.map((_, index) => `AND search_text LIKE $${index + 3}`);
   return queryRows(
     database,
     `SELECT ${CONTACT_COLUMNS} FROM contacts
-     WHERE tenant_id = $1 ${conditions.join(' ')}
+     WHERE tenant_id = $1 AND search_text LIKE ALL ($2) ${prefixConditions.join(' ')}
      ORDER BY search_text, id
      LIMIT ${SEARCH_RESULT_LIMIT}`,
-    [tenantId, ...patterns],
+    [tenantId, longWords.map(createSubstringPattern), ...prefixes.map(createSubstringPattern)],
   );
+}
+
+function createSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
 export function listChangedContacts(

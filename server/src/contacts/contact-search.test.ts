@@ -46,6 +46,8 @@ describe('in a sample roster', () => {
     ['  ana   ruiz ', ['Ana Ruiz']],
     ['ana wright', []],
     ['ORDERS@bakery.example', ['Ana Ruiz']],
+    ['orders@bakery.invalid', []],
+    ['orders@bakery_example', []],
     ['5550100122', ['Ana Ruiz']],
     ['555-010-0122', ['Ana Ruiz']],
     ['(555) 010-0122', ['Ana Ruiz']],

@@ -15,9 +15,13 @@ const CONNECTION_ERROR_MESSAGE_PATTERN =
 
 /** Returns whether the request that raised `error` may succeed unchanged once PostgreSQL recovers. */
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) {
-    return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
-  }
+  return error instanceof pg.DatabaseError
+    ? UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')
+    : isConnectionError(error);
+}
+
+/** Returns whether `error` means that no response came from PostgreSQL. */
+export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;
   }

@@ -13,11 +13,12 @@ function createTypeParsers(): pg.TypeOverrides {
   return typeParsers;
 }
 
-/**
- * Timeouts of a pool that serves HTTP requests. They answer the app within its 15 seconds, and keep
- * writes that wait for one tenant's import from occupying every connection.
- */
-export const REQUEST_TIMEOUTS: pg.PoolConfig = {
+/** Options of a pool that serves HTTP requests. */
+export const REQUEST_POOL_OPTIONS: pg.PoolConfig = {
+  // Every search scans the trigram index's pending list, whose default of 4 MB suits only imports.
+  options: '-c gin_pending_list_limit=64kB',
+  // The timeouts answer the app within its 15 seconds, and keep writes that wait for one tenant's
+  // import from occupying every connection.
   connectionTimeoutMillis: 5_000,
   lock_timeout: 2_000,
   statement_timeout: 6_000,
@@ -42,3 +43,5 @@ function ignoreConnectionError(): void {
   // An 'error' event without a listener ends the process. The pool discards the broken connection
   // by itself, and any query on that connection rejects.
 }
+
+export const REQUEST_TIMEOUTS = REQUEST_POOL_OPTIONS;

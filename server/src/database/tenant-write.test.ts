@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { insertTenantRows } from '../../dev/insert-rows.js';
 import { countRows } from '../../tests/support/factories.js';
 import { getTenantClock, lockTenantClock } from '../../tests/support/tenant-clock.js';
@@ -67,6 +67,18 @@ test('reports a connection lost during a write as unavailable, and replaces it',
 
   expect(isDatabaseUnavailable(error)).toBe(true);
   expect((await postTask(staff)).status).toBe(201);
+});
+
+test('sends no ROLLBACK behind a query that has timed out', async () => {
+  let querySpy;
+
+  const result = runWrite(({ client }) => {
+    querySpy = vi.spyOn(client, 'query');
+    return client.query({ text: 'SELECT pg_sleep(600)', query_timeout: 1 });
+  });
+
+  await expect(result).rejects.toThrow('Query read timeout');
+  expect(querySpy).toHaveBeenCalledOnce();
 });
 
 describe("while another transaction holds the tenant's lock", async () => {

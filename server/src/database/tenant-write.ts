@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { isConnectionError } from './database-errors.js';
 import { queryRow } from './queries.js';
 
 export interface TenantWrite {
@@ -27,7 +28,11 @@ export async function runTenantWrite<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    // Closing a broken connection rolls back too, whereas ROLLBACK would wait for a second timeout.
+    isConnectionBroken = isConnectionError(error);
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);
@@ -37,10 +42,13 @@ export async function runTenantWrite<Result>(
 async function advanceTenantClock(client: PoolClient, tenantId: string): Promise<string> {
   const { writeTime } = await queryRow<{ writeTime: string }>(
     client,
-    `UPDATE tenant_clocks
-     SET write_time = greatest(write_time + interval '1 millisecond', clock_timestamp())
-     WHERE tenant_id = $1
-     RETURNING write_time AS "writeTime"`,
+    {
+      name: 'advance-tenant-clock',
+      text: `UPDATE tenant_clocks
+             SET write_time = greatest(write_time + interval '1 millisecond', clock_timestamp())
+             WHERE tenant_id = $1
+             RETURNING write_time AS "writeTime"`,
+    },
     [tenantId],
   );
   return writeTime;

@@ -25,7 +25,10 @@ export async function getRegistration(
 ): Promise<Registration> {
   const registration = await queryOptionalRow<Registration>(
     database,
-    `SELECT ${REGISTRATION_COLUMNS} FROM registrations WHERE tenant_id = $1 AND id = $2`,
+    {
+      name: 'get-registration',
+      text: `SELECT ${REGISTRATION_COLUMNS} FROM registrations WHERE tenant_id = $1 AND id = $2`,
+    },
     [tenantId, registrationId],
   );
   return requireRecord(registration, 'Registration', registrationId);
@@ -77,11 +80,14 @@ export function markCheckedIn(
   const { client, tenantId, writeTime } = write;
   return queryRow(
     client,
-    `UPDATE registrations
-     SET status = 'checked_in', check_in_id = $3, checked_in_at = $4, checked_in_by = $5,
-       updated_at = $6
-     WHERE tenant_id = $1 AND id = $2
-     RETURNING ${REGISTRATION_COLUMNS}`,
+    {
+      name: 'mark-checked-in',
+      text: `UPDATE registrations
+             SET status = 'checked_in', check_in_id = $3, checked_in_at = $4, checked_in_by = $5,
+               updated_at = $6
+             WHERE tenant_id = $1 AND id = $2
+             RETURNING ${REGISTRATION_COLUMNS}`,
+    },
     [tenantId, registrationId, checkInId, getActionTime(write, elapsedMs), staffUserId, writeTime],
   );
 }

@@ -27,8 +27,11 @@ export async function runIdempotently(
   }
   const stored = await queryOptionalRow<{ operationId: string; response: unknown }>(
     client,
-    `SELECT operation_id AS "operationId", response FROM idempotency_keys
-     WHERE tenant_id = $1 AND staff_user_id = $2 AND key = $3`,
+    {
+      name: 'find-idempotency-key',
+      text: `SELECT operation_id AS "operationId", response FROM idempotency_keys
+             WHERE tenant_id = $1 AND staff_user_id = $2 AND key = $3`,
+    },
     [tenantId, staffUserId, key],
   );
   if (stored !== null) {
@@ -39,8 +42,11 @@ export async function runIdempotently(
   }
   const response = await handler();
   await client.query(
-    `INSERT INTO idempotency_keys (tenant_id, staff_user_id, key, operation_id, response, expires_at)
-     VALUES ($1, $2, $3, $4, $5, now() + interval '90 days')`,
+    {
+      name: 'insert-idempotency-key',
+      text: `INSERT INTO idempotency_keys (tenant_id, staff_user_id, key, operation_id, response, expires_at)
+             VALUES ($1, $2, $3, $4, $5, now() + interval '90 days')`,
+    },
     [tenantId, staffUserId, key, operationId, JSON.stringify(response)],
   );
   return response;
