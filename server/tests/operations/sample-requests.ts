@@ -1,5 +1,4 @@
 // One valid request per OpenAPI operation, for the tests that visit every operation.
-import { randomUUID } from 'node:crypto';
 import { DEV_PASSWORD } from '../../dev/membership-system.js';
 import { createOpenApiDocument } from '../../src/http/openapi.js';
 import { operations } from '../../src/operations.js';
