@@ -13,7 +13,6 @@ export interface RealServer {
   tokenUrl: string;
   password: string;
   databaseUrl: string;
-  encryptionKey: string;
 }
 
 let serverProcess: ChildProcess;

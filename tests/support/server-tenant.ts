@@ -16,7 +16,7 @@ async function postToControlServer(path: string, body: object) {
   return data;
 }
 
-export async function signInToServer(username: string): Promise<ServerSession> {
+async function signInToServer(username: string): Promise<ServerSession> {
   const { apiUrl, password } = getRealServer();
   const credentials = { username, password };
   const client = createClient({ baseURL: apiUrl, throwOnError: true });

@@ -4,7 +4,6 @@ import express from 'express';
 import { dropDatabase, generateDatabaseUrl } from '../../dev/databases.js';
 import { startDevServer } from '../../dev/dev-server.js';
 import { DEV_PASSWORD } from '../../dev/membership-system.js';
-import { DEV_ENCRYPTION_KEY } from '../../dev/stand-ins.js';
 import { createPool } from '../../src/database/pool.js';
 import { startHttpListener } from '../../src/http/listener.js';
 import * as factories from './factories.js';
@@ -40,7 +39,6 @@ process.send({
   stripeSimulatorUrl: server.stripeSimulator.url,
   tokenUrl: server.membershipSystem.tokenUrl,
   databaseUrl,
-  encryptionKey: DEV_ENCRYPTION_KEY.toString('base64'),
   password: DEV_PASSWORD,
 });
 
