@@ -16,21 +16,13 @@ import {
   updateContact,
 } from './contact-queries.js';
 import {
+  BLANK_CONTACT_FIELDS,
   contactSchema,
   contactSearchQuerySchema,
   contactUpdateSchema,
   newContactSchema,
   type ContactFields,
 } from './contact-schemas.js';
-
-const BLANK_FIELDS: ContactFields = {
-  firstName: '',
-  lastName: '',
-  company: null,
-  email: null,
-  phone: null,
-  address: null,
-};
 
 export const contactOperations = [
   defineOperation(
@@ -86,7 +78,12 @@ export const contactOperations = [
       errors: ['duplicate_id'],
     },
     ({ body, caller }, write) => {
-      const contact = { id: randomUUID(), ...BLANK_FIELDS, ...body, updatedBy: caller.staffUserId };
+      const contact = {
+        id: randomUUID(),
+        ...BLANK_CONTACT_FIELDS,
+        ...body,
+        updatedBy: caller.staffUserId,
+      };
       assertHasName(contact);
       return insertContact(write, contact);
     },

@@ -23,6 +23,15 @@ export const contactFieldsSchema = z.object({
   address: createNullableSchema(createTextSchema(500)),
 });
 
+export const BLANK_CONTACT_FIELDS: ContactFields = {
+  firstName: '',
+  lastName: '',
+  company: null,
+  email: null,
+  phone: null,
+  address: null,
+};
+
 export const contactSchema = z
   .object({
     id: idSchema,
