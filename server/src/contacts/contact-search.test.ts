@@ -109,3 +109,9 @@ test('matches the new value of an edited field, and not the old one', async () =
   expect(await searchNames('summit')).toEqual(['Ana Ruiz']);
   expect(await searchNames('bright')).toEqual([]);
 });
+
+test('stores a contact whose search text is truncated within a surrogate pair', async () => {
+  await insertContact(staff, { lastName: '🎉'.repeat(200), company: '🎂'.repeat(200) });
+
+  expect(await searchNames('🎂')).toHaveLength(1);
+});

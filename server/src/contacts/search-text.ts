@@ -3,6 +3,9 @@
 /** Keeps a `contacts_name_index` entry under PostgreSQL's limit of 2,704 bytes. */
 const MAX_SEARCH_TEXT_LENGTH = 800;
 
+/** The first half of a surrogate pair that truncation split. PostgreSQL rejects it in JSON. */
+const TRUNCATED_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_FOLDS: Record<string, string> = {
   æ: 'ae',
@@ -53,7 +56,8 @@ export function buildSearchText(contact: SearchableFields): string {
   return [...textFields.map(text => normalizeText(text ?? '')), normalizePhone(contact.phone ?? '')]
     .filter(text => text !== '')
     .join('\t')
-    .slice(0, MAX_SEARCH_TEXT_LENGTH);
+    .slice(0, MAX_SEARCH_TEXT_LENGTH)
+    .replace(TRUNCATED_SURROGATE_PATTERN, '');
 }
 
 /** Returns the words of `query`. A contact matches if each is a substring of its search text. */
