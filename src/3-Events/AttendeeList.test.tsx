@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { getResultCard, openCheckIn } from '../../tests/support/event-actions';
+import { getResultCard, OFFLINE, openCheckIn } from '../../tests/support/event-actions';
 import { advanceTime } from '../../tests/support/render-app';
 import { fillField, openTab, pressButton } from '../../tests/support/screen-actions';
 import * as rowCard from '../Components/RowCard';
@@ -12,7 +12,6 @@ const ACME_ATTENDEES = [
   { name: 'Erin Doyle', company: 'Acme Tool' },
   { name: 'Marcus Lee', company: 'Acme Tool', qrCode: 'A' },
 ];
-const OFFLINE = { configurePhone: phone => phone.network.setCondition('offline') };
 const NEXT_WEEK = { startsAt: new Date(2027, 0, 15, 12, 0).toISOString() };
 
 const rowContentSpy = jest.spyOn(rowCard, 'RowContent');

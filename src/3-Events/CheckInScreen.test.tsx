@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
-import { getResultCard, openCheckIn } from '../../tests/support/event-actions';
+import { getResultCard, OFFLINE, openCheckIn } from '../../tests/support/event-actions';
 import { createTestTenant } from '../../tests/support/fake-tenant';
 import { advanceTime } from '../../tests/support/render-app';
 import { openTab, pressButton } from '../../tests/support/screen-actions';
@@ -9,7 +9,6 @@ import * as pendingActions from '../Storage/pending-actions';
 import { palette } from '../theme';
 
 const MARCUS = { name: 'Marcus Lee', company: 'Acme Tool', qrCode: 'A' };
-const OFFLINE = { configurePhone: phone => phone.network.setCondition('offline') };
 const CAMERA_DENIED = { configurePhone: phone => phone.permissions.setGranted('camera', false) };
 
 beforeEach(() => jest.clearAllMocks());
@@ -222,12 +221,23 @@ test('keeps the display on until the screen closes', async () => {
   expect(phone.keepAwake.isActive).toBe(false);
 });
 
-test('shows a notice when the server refuses an offline check-in', async () => {
-  const { phone, tenant, registrations, scanCode } = await openCheckIn([MARCUS], OFFLINE);
-  await scanCode('A');
-  tenant.updateRegistration(registrations[0].id, { status: 'cancelled' });
+describe('an offline check-in that the server refuses', () => {
+  async function uploadRefusedCheckIn() {
+    const { phone, tenant, registrations, scanCode } = await openCheckIn([MARCUS], OFFLINE);
+    await scanCode('A');
+    tenant.updateRegistration(registrations[0].id, { status: 'cancelled' });
+    act(() => phone.network.setCondition('online'));
+  }
 
-  act(() => phone.network.setCondition('online'));
+  test('shows a notice', async () => {
+    await uploadRefusedCheckIn();
 
-  expect(await screen.findByText('1 check-in refused after syncing')).toBeVisible();
+    expect(await screen.findByText('1 check-in refused after syncing')).toBeVisible();
+  });
+
+  test('replaces its result with the refusal', async () => {
+    await uploadRefusedCheckIn();
+
+    expect(await getResultCard().findByText('Registration cancelled')).toBeVisible();
+  });
 });

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openCheckIn } from '../../tests/support/event-actions';
+import { OFFLINE, openCheckIn } from '../../tests/support/event-actions';
 import { createTestTenant } from '../../tests/support/fake-tenant';
 import { advanceTime } from '../../tests/support/render-app';
 import { fillField, pressButton } from '../../tests/support/screen-actions';
 
 const FREE_TICKET = { name: 'Member', priceCents: 0 };
 const PRICED_TICKET = { name: 'Guest', priceCents: 2500 };
-const OFFLINE = { configurePhone: phone => phone.network.setCondition('offline') };
 
 async function openWalkUp(ticketTypes, { registrations = [], ...options } = {}) {
   const app = await openCheckIn(registrations, { eventFields: { ticketTypes }, ...options });

@@ -36,7 +36,7 @@ function AttendeeStatus({ attendee }: { attendee: Attendee }): ReactElement {
 
   return (
     <View style={styles.status}>
-      {detail !== null && <Text style={textPresets.detail}>{detail}</Text>}
+      {detail !== null && <Text style={styles.statusText}>{detail}</Text>}
       <View role="img" aria-label={isCheckedIn ? 'Checked in' : 'Not checked in'}>
         <Icon
           name={isCheckedIn ? 'check-circle' : 'circle-outline'}
@@ -118,6 +118,7 @@ export function MessageCard({ icon, message, action }: MessageCardProps): ReactE
 const styles = StyleSheet.create({
   attendeeCard: { minHeight: 62, justifyContent: 'center', paddingVertical: spacing.gap },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  statusText: { ...textPresets.detail, maxWidth: 100, textAlign: 'right' },
   counterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.inset },
   counter: { flex: 1, gap: spacing.gap },
   messageCard: {

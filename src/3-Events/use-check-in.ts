@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Event } from '../Api/generated';
+import type { Event, TicketType } from '../Api/generated';
 import { showToast } from '../Components/toasts';
 import { useServices } from '../Services/app-services';
 import type { HapticKind } from '../Services/device-services';
@@ -11,6 +11,8 @@ import {
   useGetWalkUpResultMutation,
   useUndoCheckInMutation,
 } from '../State/event-endpoints';
+import { useGetNoticesQuery } from '../State/queue-endpoints';
+import type { Notice } from '../Storage/notices';
 import type { CheckInResult, ResultAttendee } from '../Sync/events/check-in';
 import { createRepeatFilter } from './repeat-filter';
 import {
@@ -38,6 +40,7 @@ export interface LatestResult {
   message: ResultMessage;
   attendee: ResultAttendee | null;
   source: ResultSource;
+  requestedAt: string;
 }
 
 interface CheckInActions {
@@ -45,6 +48,23 @@ interface CheckInActions {
   checkInAttendee: (registrationId: string) => void;
   undoCheckIn: (attendee: ResultAttendee) => void;
   showWalkUpResult: (registrationId: string) => void;
+}
+
+/** Replaces an admission with the server's refusal, if that arrived after the cache had decided. */
+function applyNotices(
+  result: LatestResult,
+  notices: Notice[],
+  ticketTypes: TicketType[],
+): LatestResult {
+  const attendee = notices.find(
+    ({ registration, createdAt }) =>
+      registration.id === result.attendee?.id && createdAt >= result.requestedAt,
+  )?.registration;
+  if (attendee === undefined) {
+    return result;
+  }
+  const message = buildResultMessage({ kind: 'refused', attendee }, ticketTypes);
+  return { ...result, message, attendee };
 }
 
 /** Runs check-in requests concurrently, and holds the result of the latest one that has ended. */
@@ -57,6 +77,7 @@ export function useCheckIn({
   const [checkInById] = useCheckInByIdMutation();
   const [undoCheckIn] = useUndoCheckInMutation();
   const [getWalkUpResult] = useGetWalkUpResultMutation();
+  const { data: notices = [] } = useGetNoticesQuery();
   const [isNewScan] = useState(() => createRepeatFilter(RESCAN_INTERVAL_MS));
   const [isNewTap] = useState(() => createRepeatFilter(DOUBLE_TAP_INTERVAL_MS));
   const [latestResult, setLatestResult] = useState<LatestResult | null>(null);
@@ -67,6 +88,7 @@ export function useCheckIn({
     async (request: Promise<CheckInResult>, source: ResultSource) => {
       requestCount.current += 1;
       const requestNumber = requestCount.current;
+      const requestedAt = new Date().toISOString();
       const result = await request.catch((): DisplayedResult => ({ kind: 'failed' }));
       const message = buildResultMessage(result, ticketTypes);
       if (requestNumber < displayedRequestNumber.current) {
@@ -75,7 +97,8 @@ export function useCheckIn({
         return;
       }
       displayedRequestNumber.current = requestNumber;
-      setLatestResult({ message, attendee: 'attendee' in result ? result.attendee : null, source });
+      const attendee = 'attendee' in result ? result.attendee : null;
+      setLatestResult({ message, attendee, source, requestedAt });
       AccessibilityInfo.announceForAccessibility(formatResultSummary(message));
       const haptic = HAPTICS[message.tone];
       if (haptic !== null) {
@@ -113,5 +136,5 @@ export function useCheckIn({
     ],
   );
 
-  return [latestResult, actions];
+  return [latestResult && applyNotices(latestResult, notices, ticketTypes), actions];
 }

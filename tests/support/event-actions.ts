@@ -8,6 +8,10 @@ import { openTab, pressButton } from './screen-actions';
 
 type CheckInOptions = Parameters<typeof renderApp>[0] & { eventFields?: EventFields };
 
+export const OFFLINE: CheckInOptions = {
+  configurePhone: phone => phone.network.setCondition('offline'),
+};
+
 /** Launches the app, and opens Check-in for a new event with `registrationFieldSets`. */
 export async function openCheckIn(
   registrationFieldSets: Partial<Registration>[],
