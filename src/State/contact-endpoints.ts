@@ -1,9 +1,9 @@
 import { cleanText } from '../Formatting/text';
+import { findCloseMatches } from '../Storage/close-matches';
 import { type ContactRecord, readContactRecord } from '../Storage/contact-record';
 import {
   CONTACT_PAGE_SIZE,
   type ContactCursor,
-  findCloseMatches,
   findContactByEmail,
   FIRST_PAGE_CURSOR,
   searchCachedContacts,

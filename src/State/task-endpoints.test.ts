@@ -1,13 +1,7 @@
-import { startPhoneOnFakeBackend } from '../../tests/sync/simulated-phone';
-
-async function startOfflinePhone() {
-  const { phone } = await startPhoneOnFakeBackend();
-  phone.network.setCondition('offline');
-  return phone;
-}
+import { startOfflinePhone } from '../../tests/sync/simulated-phone';
 
 test('getTasks sorts by due date, with undated tasks last', async () => {
-  const phone = await startOfflinePhone();
+  const { phone } = await startOfflinePhone();
   for (const dueDate of [null, '2027-02-01', '2027-01-08']) {
     await phone.createTask({ title: 'Call', dueDate });
   }
@@ -18,7 +12,7 @@ test('getTasks sorts by due date, with undated tasks last', async () => {
 });
 
 test('getTasks applies an update to a task that was created offline', async () => {
-  const phone = await startOfflinePhone();
+  const { phone } = await startOfflinePhone();
   await phone.createTask({ title: 'Call' });
   const [task] = await phone.readTasks();
 
@@ -28,7 +22,7 @@ test('getTasks applies an update to a task that was created offline', async () =
 });
 
 test('getTasks names a linked contact that was created offline', async () => {
-  const phone = await startOfflinePhone();
+  const { phone } = await startOfflinePhone();
   const contactId = await phone.createContact({ firstName: 'Ana', lastName: 'Ruiz' });
 
   await phone.createTask({ title: 'Call', contactId });
@@ -37,7 +31,7 @@ test('getTasks names a linked contact that was created offline', async () => {
 });
 
 test('updateTask queues nothing when there are no changes', async () => {
-  const phone = await startOfflinePhone();
+  const { phone } = await startOfflinePhone();
 
   await phone.updateTask('task-id', {});
 

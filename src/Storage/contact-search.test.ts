@@ -1,28 +1,15 @@
-import { createTestTenant } from '../../tests/support/fake-tenant';
 import { SEARCH_CASES, SEARCH_CONTACTS } from '../../tests/sync/search-cases';
-import { startPhoneOnFakeBackend } from '../../tests/sync/simulated-phone';
+import { startOfflinePhone } from '../../tests/sync/simulated-phone';
 import { formatContactName } from '../Formatting/names';
-import { findCloseMatches, findContactByEmail } from './contact-search';
-
-async function startOfflinePhone(fieldSets = SEARCH_CONTACTS) {
-  const tenant = createTestTenant();
-  const contacts = fieldSets.map(fields => tenant.addContact(fields));
-  const { phone } = await startPhoneOnFakeBackend(tenant);
-  phone.network.setCondition('offline');
-  return { phone, contacts };
-}
+import { findContactByEmail } from './contact-search';
 
 async function searchNames(phone, query) {
   return (await phone.searchContacts(query)).map(formatContactName);
 }
 
-async function findCloseNames(phone, query) {
-  return (await findCloseMatches(phone.session.database, query)).map(formatContactName);
-}
-
 describe('searchCachedContacts', () => {
   test.each(SEARCH_CASES)('%j finds %j', async (query, expectedNames) => {
-    const { phone } = await startOfflinePhone();
+    const { phone } = await startOfflinePhone(SEARCH_CONTACTS);
 
     expect(await searchNames(phone, query)).toEqual(expectedNames);
   });
@@ -56,41 +43,6 @@ describe('searchCachedContacts', () => {
 
     expect(await searchNames(phone, 'moore')).toEqual(['Ana Moore']);
     expect(await searchNames(phone, 'ruiz')).toEqual([]);
-  });
-});
-
-describe('findCloseMatches', () => {
-  test.each([
-    ['swapped letters', 'brigth'],
-    ['swapped letters in a short name', 'riuz'],
-    ['a missing letter', 'bakry'],
-    ['an extra letter', 'ruizz'],
-    ['a wrong first letter', 'vakery'],
-    ['a typo in one of two words', 'ana riuz'],
-    ['a typo in both words', 'brigth bakrey'],
-  ])('ranks the intended contact first for %s: %j', async (_description, query) => {
-    const { phone } = await startOfflinePhone();
-
-    const [bestName] = await findCloseNames(phone, query);
-
-    expect(bestName).toBe('Ana Ruiz');
-  });
-
-  test.each(['', 'xqzvk', '%%%', '5550100123', 'ana@brightbakery.exmaple'])(
-    'finds nobody for %j',
-    async query => {
-      const { phone } = await startOfflinePhone();
-
-      expect(await findCloseNames(phone, query)).toEqual([]);
-    },
-  );
-
-  test('finds a contact created offline', async () => {
-    const { phone } = await startOfflinePhone([]);
-
-    await phone.createContact({ firstName: 'Sam', lastName: 'Okafor' });
-
-    expect(await findCloseNames(phone, 'okafro')).toEqual(['Sam Okafor']);
   });
 });
 

@@ -1,40 +1,55 @@
 import type { SqlExecutor, SqlValue } from '../Services/sqlite';
 import { selectRecords } from './cached-records';
-import { findSimilarWords } from './contact-words';
 import { listPendingContacts, type LocalContact } from './contacts';
 import { normalizeText, splitSearchWords } from './search-text';
 
 export const CONTACT_PAGE_SIZE = 50;
-const MAX_CLOSE_MATCHES = 20;
-const MAX_CLOSE_MATCH_WORDS = 5;
 
 /** The sort key of the last contact on the previous page. */
 export type ContactCursor = Pick<LocalContact, 'searchText' | 'id'>;
 
 export const FIRST_PAGE_CURSOR: ContactCursor = { searchText: '', id: '' };
 
-// Unlike LIKE, instr has no wildcard characters to escape.
-const CONTAINS_WORD = 'instr(search_text, ?)';
+/** The word's offset from 1, or 0. Unlike LIKE, instr has no wildcard characters to escape. */
+export const CONTAINS_WORD = 'instr(search_text, ?)';
 
-/** Applies `clauses` to the cached contacts, with `pendingContacts` replacing their cached rows. */
-function selectContacts(
+interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+interface ContactQuery {
+  condition: SqlFragment;
+  order: SqlFragment;
+  limit: number;
+}
+
+const NAME_ORDER: SqlFragment = { sql: 'search_text, id', parameters: [] };
+
+/** Queries the cached contacts, with `pendingContacts` replacing their cached rows. */
+export function selectContacts(
   executor: SqlExecutor,
   pendingContacts: LocalContact[],
-  clauses: string,
-  parameters: SqlValue[],
+  { condition, order, limit }: ContactQuery,
 ): Promise<LocalContact[]> {
-  const pendingJson = JSON.stringify(pendingContacts);
+  const orderAndLimit = `ORDER BY ${order.sql} LIMIT ${limit}`;
+  // The index is a fifth of the table's size, and the inner limit lets a scan by name stop early.
   return selectRecords(
     executor,
     `(SELECT * FROM (
-        SELECT id, search_text, record FROM contacts
-        WHERE id NOT IN (SELECT value ->> 'id' FROM json_each(?))
-        UNION ALL
-        SELECT CAST(value ->> 'id' AS TEXT), CAST(value ->> 'searchText' AS TEXT), CAST(value AS TEXT)
-        FROM json_each(?)
-      ) ${clauses})`,
-    '',
-    [pendingJson, pendingJson, ...parameters],
+        SELECT id, search_text, record FROM contacts INDEXED BY contacts_search_index
+        WHERE ${condition.sql} AND id NOT IN (SELECT value FROM json_each(?)) ${orderAndLimit}
+      )
+      UNION ALL SELECT value ->> 'id', value ->> 'searchText', value FROM json_each(?))`,
+    `WHERE ${condition.sql} ${orderAndLimit}`,
+    [
+      ...condition.parameters,
+      JSON.stringify(pendingContacts.map(contact => contact.id)),
+      ...order.parameters,
+      JSON.stringify(pendingContacts),
+      ...condition.parameters,
+      ...order.parameters,
+    ],
   );
 }
 
@@ -45,40 +60,14 @@ export async function searchCachedContacts(
   cursor = FIRST_PAGE_CURSOR,
 ): Promise<LocalContact[]> {
   const words = splitSearchWords(query);
-  const conditions = ['(search_text, id) > (?, ?)', ...words.map(() => CONTAINS_WORD)];
-  return selectContacts(
-    executor,
-    await listPendingContacts(executor),
-    `WHERE ${conditions.join(' AND ')} ORDER BY search_text, id LIMIT ${CONTACT_PAGE_SIZE}`,
-    [cursor.searchText, cursor.id, ...words],
-  );
-}
-
-/** Returns the contacts that contain each word of `query` or a word similar to it, best first. */
-export async function findCloseMatches(
-  executor: SqlExecutor,
-  query: string,
-): Promise<LocalContact[]> {
-  const words = splitSearchWords(query).slice(0, MAX_CLOSE_MATCH_WORDS);
-  if (words.length === 0) {
-    return [];
-  }
-  const pendingContacts = await listPendingContacts(executor);
-  const spellingsByWord = await Promise.all(
-    words.map(async word => [word, ...(await findSimilarWords(executor, word, pendingContacts))]),
-  );
-  // The sum of each word's best spelling index. It is NULL if a word has no matching spelling.
-  const rank = spellingsByWord
-    .map(spellings => spellings.map((_, index) => `WHEN ${CONTAINS_WORD} THEN ${index}`))
-    .map(branches => `CASE ${branches.join(' ')} END`)
-    .join(' + ');
-  const spellings = spellingsByWord.flat();
-  return selectContacts(
-    executor,
-    pendingContacts,
-    `WHERE ${rank} IS NOT NULL ORDER BY ${rank}, search_text, id LIMIT ${MAX_CLOSE_MATCHES}`,
-    [...spellings, ...spellings],
-  );
+  return selectContacts(executor, await listPendingContacts(executor), {
+    condition: {
+      sql: [...words.map(() => CONTAINS_WORD), '(search_text, id) > (?, ?)'].join(' AND '),
+      parameters: [...words, cursor.searchText, cursor.id],
+    },
+    order: NAME_ORDER,
+    limit: CONTACT_PAGE_SIZE,
+  });
 }
 
 /** Returns a contact other than `excludedContactId` that has `email`, in any letter case. */
@@ -87,13 +76,14 @@ export async function findContactByEmail(
   email: string,
   excludedContactId = '',
 ): Promise<LocalContact | null> {
-  // The first condition is answered from the index, so few records are parsed.
-  const [contact] = await selectContacts(
-    executor,
-    await listPendingContacts(executor),
-    `WHERE ${CONTAINS_WORD} AND lower(record ->> 'email') = lower(?) AND id <> ?
-     ORDER BY search_text, id LIMIT 1`,
-    [normalizeText(email), email, excludedContactId],
-  );
+  const [contact] = await selectContacts(executor, await listPendingContacts(executor), {
+    condition: {
+      // The first term is answered from the index, so few records are parsed.
+      sql: `${CONTAINS_WORD} AND lower(record ->> 'email') = lower(?) AND id <> ?`,
+      parameters: [normalizeText(email), email, excludedContactId],
+    },
+    order: NAME_ORDER,
+    limit: 1,
+  });
   return contact ?? null;
 }

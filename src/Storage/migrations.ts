@@ -26,6 +26,7 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX contacts_search_index ON contacts (search_text, id)',
     'CREATE TABLE contact_words (word TEXT PRIMARY KEY) WITHOUT ROWID',
+    'CREATE INDEX contact_words_suffix_index ON contact_words (substr(word, -2))',
     `CREATE TABLE recent_contacts (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       contact_id TEXT NOT NULL UNIQUE

@@ -2,7 +2,7 @@ import { startPhoneWithContact } from '../../tests/sync/simulated-phone';
 
 jest.useFakeTimers();
 
-async function startOfflinePhone() {
+async function startOfflinePhoneWithContact() {
   const context = await startPhoneWithContact({ company: 'Original Co', phone: '555-010-0000' });
   context.phone.network.setCondition('offline');
   return context;
@@ -10,7 +10,7 @@ async function startOfflinePhone() {
 
 /** The user and a colleague both change the company, along with `localValues` and `serverValues`. */
 async function startPhoneWithConflict(localValues = {}, serverValues = {}) {
-  const context = await startOfflinePhone();
+  const context = await startOfflinePhoneWithContact();
   const { phone, tenant, contact } = context;
   await phone.editContact(contact.id, { company: 'Local Co', ...localValues });
   tenant.updateContact(contact.id, {
@@ -25,7 +25,7 @@ async function startPhoneWithConflict(localValues = {}, serverValues = {}) {
 
 describe('without a prompt', () => {
   test('an edit sends only the changed fields, with the loaded updatedAt', async () => {
-    const { phone, contact } = await startOfflinePhone();
+    const { phone, contact } = await startOfflinePhoneWithContact();
 
     await phone.editContact(contact.id, { ...contact, company: 'Local Co' });
     await phone.reconnectNetwork();
@@ -37,7 +37,7 @@ describe('without a prompt', () => {
   });
 
   test('an edit that changes nothing is not queued', async () => {
-    const { phone, contact } = await startOfflinePhone();
+    const { phone, contact } = await startOfflinePhoneWithContact();
 
     await phone.editContact(contact.id, { company: ' Original Co ', email: '' });
 
@@ -45,7 +45,7 @@ describe('without a prompt', () => {
   });
 
   test('a cleared field becomes null', async () => {
-    const { phone, tenant, contact } = await startOfflinePhone();
+    const { phone, tenant, contact } = await startOfflinePhoneWithContact();
 
     await phone.editContact(contact.id, { phone: '' });
     await phone.reconnectNetwork();
@@ -54,7 +54,7 @@ describe('without a prompt', () => {
   });
 
   test('two offline edits to different fields both apply', async () => {
-    const { phone, tenant, contact } = await startOfflinePhone();
+    const { phone, tenant, contact } = await startOfflinePhoneWithContact();
     await phone.editContact(contact.id, { company: 'Local Co' });
     await phone.editContact(contact.id, { phone: '555-010-1111' });
 
@@ -64,7 +64,7 @@ describe('without a prompt', () => {
   });
 
   test('two offline edits to one field end with the second value', async () => {
-    const { phone, tenant, contact } = await startOfflinePhone();
+    const { phone, tenant, contact } = await startOfflinePhoneWithContact();
     await phone.editContact(contact.id, { company: 'First Co' });
     await phone.editContact(contact.id, { company: 'Second Co' });
 
@@ -74,7 +74,7 @@ describe('without a prompt', () => {
   });
 
   test("an edit merges with a colleague's change to another field", async () => {
-    const { phone, tenant, contact } = await startOfflinePhone();
+    const { phone, tenant, contact } = await startOfflinePhoneWithContact();
     await phone.editContact(contact.id, { company: 'Local Co' });
     tenant.updateContact(contact.id, { phone: '555-010-2222' });
 

@@ -200,3 +200,12 @@ export async function startPhoneWithContact(fields?: Partial<ContactFields>) {
   const contact = tenant.addContact(fields);
   return { ...(await startPhoneOnFakeBackend(tenant)), contact };
 }
+
+/** Returns a phone in airplane mode that has cached one contact for each of `fieldSets`. */
+export async function startOfflinePhone(fieldSets: Partial<ContactFields>[] = []) {
+  const tenant = createTestTenant();
+  const contacts = fieldSets.map(fields => tenant.addContact(fields));
+  const { phone } = await startPhoneOnFakeBackend(tenant);
+  phone.network.setCondition('offline');
+  return { phone, tenant, contacts };
+}
