@@ -24,6 +24,17 @@ const TABLES_CLEARED_AT_SIGN_OUT = [
   'remembered_reader',
 ];
 
+const CONNECTION_PRAGMAS = [
+  // Android may have no temporary directory, which VACUUM and a large INSERT would otherwise need.
+  'temp_store = MEMORY',
+  // A commit takes one fsync, where the default journal takes several.
+  'journal_mode = WAL',
+  // nitro-sqlite's default for WAL can lose the last commits when the battery dies.
+  'synchronous = FULL',
+  // In KiB. The indexes of 50,000 contacts fit, so a search does not read the file.
+  'cache_size = -16000',
+];
+
 /** Applies each version in `migrations` that the database lacks, in a transaction of its own. */
 export async function migrateDatabase(
   database: SqlDatabase,
@@ -45,6 +56,9 @@ export async function migrateDatabase(
 export async function openUserDatabase(sqlite: Sqlite, staffUserId: string): Promise<SqlDatabase> {
   const database = await sqlite.openDatabase(`lapel-${staffUserId}.sqlite`);
   try {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await database.execute(`PRAGMA ${pragma}`);
+    }
     await migrateDatabase(database, MIGRATIONS);
   } catch (error) {
     await database.close();
@@ -59,6 +73,7 @@ export async function clearCache(database: SqlDatabase): Promise<void> {
       await transaction.execute(`DELETE FROM ${table}`);
     }
   });
-  // Deleted rows stay readable in the file's free pages until it is rebuilt.
+  // Deleted rows would stay readable in the file's free pages and in the write-ahead log.
   await database.execute('VACUUM');
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }
