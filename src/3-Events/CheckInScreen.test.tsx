@@ -227,6 +227,7 @@ describe('an offline check-in that the server refuses', () => {
     await scanCode('A');
     tenant.updateRegistration(registrations[0].id, { status: 'cancelled' });
     act(() => phone.network.setCondition('online'));
+    await advanceTime(0);
   }
 
   test('shows a notice', async () => {
