@@ -3,7 +3,8 @@ import { MAX_HEADLINE_SCALE } from '../../src/theme';
 /** react-native-web gives each Text and TextInput `dir="auto"`, and a nested Text is a span. */
 const TEXT_SELECTOR = "[dir='auto'], [dir='auto'] span";
 /** Icons, avatars and tab labels. */
-const FIXED_SIZE_SELECTOR = "[aria-hidden='true'], [aria-hidden='true'] > *, [role='tab'] *";
+const FIXED_SIZE_SELECTOR =
+  "[style*='MaterialDesignIcons'], [aria-hidden='true'] > *, [role='tab'] *";
 /** screen.css applies it, so an inline `font-size` that the app set stays intact. */
 const FONT_SIZE_PROPERTY = '--large-font-size';
 
