@@ -85,7 +85,7 @@ for (const { variable, port } of Object.values(DEV_PORTS)) {
 
 stopWhenParentExits();
 // The server starts alone, so that its database error is not buried under the bundlers' output.
-startProcess('npm run dev --silent --json=false --prefix server');
+startProcess('npm run dev --silent --no-json --prefix server');
 if (await waitForResponse(`${getLoopbackUrl(DEV_PORTS.api)}/health`)) {
   startProcess(`npm start --silent -- --no-interactive --port ${DEV_PORTS.metro.port}`);
   startProcess('npm run preview --silent -- --logLevel warn');
