@@ -6,6 +6,7 @@ import type { LocalContact } from '../Storage/contacts';
 import { useGetCloseMatchesQuery, useSearchContactsInfiniteQuery } from './contact-endpoints';
 import { useDownloadContactMatchesQuery } from './download-endpoints';
 import { useDebouncedQuery } from './use-debounced-query';
+import { useLoadNextPage } from './use-load-next-page';
 
 const NO_CONTACTS: LocalContact[] = [];
 
@@ -15,6 +16,7 @@ export function useContactSearch(): ContactSearchState {
   const appliedQuery = useDebouncedQuery(query);
   useDownloadContactMatchesQuery(appliedQuery || skipToken);
   const search = useSearchContactsInfiniteQuery(appliedQuery);
+  const loadNextPage = useLoadNextPage(search, appliedQuery);
   const pages = search.data?.pages;
   const matches = useMemo(() => pages?.flat() ?? NO_CONTACTS, [pages]);
   const hasNoMatches = search.currentData !== undefined && matches.length === 0;
@@ -34,11 +36,7 @@ export function useContactSearch(): ContactSearchState {
     status: getStatus(),
     matches: search.isError ? NO_CONTACTS : matches,
     closeMatches: closeMatches.currentData ?? NO_CONTACTS,
-    loadNextPage() {
-      if (search.hasNextPage) {
-        void search.fetchNextPage();
-      }
-    },
+    loadNextPage,
     retrySearch: () => void search.refetch(),
   };
 }
