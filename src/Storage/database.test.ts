@@ -41,6 +41,15 @@ describe('migrateDatabase', () => {
   });
 });
 
+test.each([
+  ['flushes every commit to disk', 'synchronous', 2],
+  ['keeps temporary data in memory', 'temp_store', 2],
+])('openUserDatabase %s', async (_description, pragma, expectedValue) => {
+  const database = await openUserDatabase(createFakeSqlite(), 'staff-user');
+
+  expect(await database.execute(`PRAGMA ${pragma}`)).toEqual([{ [pragma]: expectedValue }]);
+});
+
 test("clearCache leaves no member data in the file's bytes", async () => {
   const writeFile = jest.fn();
   const sqlite = createFakeSqlite({ fileStore: { readFile: jest.fn(), writeFile } });

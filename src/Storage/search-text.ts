@@ -10,6 +10,7 @@ const APOSTROPHES = /['‘’ʻʼ`´]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const DASHES = /[\u2010-\u2015]/g;
 const SEPARATORS_BETWEEN_DIGITS = /(\d)[\s().-]+(?=\d)/g;
+const TRUNCATED_SURROGATE_PAIR = /[\ud800-\udbff]$/;
 const PHONE_NUMBER = /^[+(]*\d[\d().-]*$/;
 
 /** Replacements for the letters that NFKD leaves whole. */
@@ -43,7 +44,11 @@ function getNationalDigits(phone: string): string {
 
 /** A tab sorts before every printable character, so the result also sorts by its first field. */
 function joinFields(fields: string[]): string {
-  return fields.filter(Boolean).join('\t').slice(0, MAX_SEARCH_TEXT_LENGTH);
+  return fields
+    .filter(Boolean)
+    .join('\t')
+    .slice(0, MAX_SEARCH_TEXT_LENGTH)
+    .replace(TRUNCATED_SURROGATE_PAIR, '');
 }
 
 /** Computes `Contact.searchText` for field values that the server has not seen yet. */

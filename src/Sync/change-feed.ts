@@ -28,12 +28,16 @@ export async function downloadChangeFeed<Table extends FeedTable>(
   context: SyncContext,
   { name, table, fetchPage, onProgress }: ChangeFeed<Table>,
 ): Promise<void> {
-  let cursor = (await getDownloadState(context.database, name)).cursor ?? undefined;
   let recordCount = 0;
   for (;;) {
-    const { data: page } = await fetchPage({ cursor });
+    const { cursor } = await getDownloadState(context.database, name);
+    const { data: page } = await fetchPage({ cursor: cursor ?? undefined });
     await updateCache(context, async transaction => {
       const changedTables = await saveRecords(transaction, { [table]: page.items });
+      // During the request, another download may have advanced the cursor or deleted its records.
+      if ((await getDownloadState(transaction, name)).cursor !== cursor) {
+        return changedTables;
+      }
       await saveDownloadCursor(transaction, name, page.cursor);
       const isFirstCompletion = !page.hasMore && (await completeDownload(transaction, name));
       return isFirstCompletion ? [table] : changedTables;
@@ -41,7 +45,6 @@ export async function downloadChangeFeed<Table extends FeedTable>(
     if (!page.hasMore) {
       return;
     }
-    cursor = page.cursor;
     recordCount += page.items.length;
     onProgress?.(recordCount);
   }
