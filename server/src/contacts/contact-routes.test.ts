@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { countRows, insertContact } from '../../tests/support/factories.js';
+import { sendOverlappingWrites } from '../../tests/support/tenant-clock.js';
 import {
   setUpTestServer,
   signInColleague,
@@ -203,7 +204,8 @@ describe('PATCH /contacts/:id', () => {
   });
 
   test('applies one of several concurrent edits to the same version', async () => {
-    const responses = await Promise.all(
+    const responses = await sendOverlappingWrites(
+      staff,
       ['A', 'B', 'C', 'D'].map(company => patchContact({ company })),
     );
 

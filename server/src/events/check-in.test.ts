@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertRegistration } from '../../tests/support/factories.js';
-import { getTenantClock } from '../../tests/support/tenant-clock.js';
+import { getTenantClock, sendOverlappingWrites } from '../../tests/support/tenant-clock.js';
 import {
   setUpTestServer,
   signInColleague,
@@ -93,7 +93,8 @@ describe('POST /registrations/:id/check-in', () => {
   test('admits one of two concurrent scans', async () => {
     const registration = await insertRegistration(staff);
 
-    const responses = await Promise.all(
+    const responses = await sendOverlappingWrites(
+      staff,
       [staff, colleague].map(caller => postCheckIn(caller, registration)),
     );
 

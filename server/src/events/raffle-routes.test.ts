@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { countRows, insertEvent, insertRegistration } from '../../tests/support/factories.js';
+import { sendOverlappingWrites } from '../../tests/support/tenant-clock.js';
 import {
   setUpTestServer,
   signInColleague,
@@ -66,7 +67,8 @@ test.each([false, undefined])(
 test('stores one draw when two phones draw the same winner concurrently', async () => {
   const colleague = await signInColleague(server, staff);
 
-  const responses = await Promise.all(
+  const responses = await sendOverlappingWrites(
+    staff,
     [staff, colleague].map(caller => postDraw(attendee, {}, caller)),
   );
 

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { countRows } from '../../tests/support/factories.js';
+import { sendOverlappingWrites } from '../../tests/support/tenant-clock.js';
 import {
   setUpTestServer,
   signInColleague,
@@ -69,7 +70,8 @@ test('scopes a key to its staff user', async () => {
 test('writes once for concurrent requests to two instances', async () => {
   const secondSession = await signInStaff(await server.startInstance(), staff);
 
-  const responses = await Promise.all(
+  const responses = await sendOverlappingWrites(
+    staff,
     [staff, secondSession, staff, secondSession].map(caller => postTask(caller)),
   );
 

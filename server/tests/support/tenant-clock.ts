@@ -22,3 +22,12 @@ export function waitForBlockedWrites({ pool }, expectedCount) {
                WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   return expect.poll(async () => (await pool.query(sql)).rows[0].count).toBe(expectedCount);
 }
+
+/** Sends the supertest `requests`, and lets none commit until each has begun its transaction. */
+export async function sendOverlappingWrites(staff, requests) {
+  const releaseLock = await lockTenantClock(staff);
+  const responses = Promise.all(requests);
+  await waitForBlockedWrites(staff, requests.length);
+  await releaseLock();
+  return responses;
+}
