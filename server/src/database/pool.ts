@@ -43,5 +43,3 @@ function ignoreConnectionError(): void {
   // An 'error' event without a listener ends the process. The pool discards the broken connection
   // by itself, and any query on that connection rejects.
 }
-
-export const REQUEST_TIMEOUTS = REQUEST_POOL_OPTIONS;
