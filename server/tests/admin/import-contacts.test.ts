@@ -69,6 +69,12 @@ test('restores the leading zero of a ZIP code', async () => {
   expect((await getContact()).address).toBe('Boston, MA 02134');
 });
 
+test('drops the decimals that a number format adds to a phone', async () => {
+  await importContacts('ID,Last name,Phone', '1,Ruiz,5550100140.00');
+
+  expect((await getContact()).phone).toBe('5550100140');
+});
+
 test('makes an imported contact searchable', async () => {
   await importContacts('First name,Last name', 'José,Peña');
 

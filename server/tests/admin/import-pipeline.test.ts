@@ -79,6 +79,20 @@ test('vacuums and analyzes the table afterwards', async () => {
     .toBeGreaterThan(countBefore);
 });
 
+test('analyzes a large batch of invoices before it joins them, and again afterwards', async () => {
+  async function getAnalyzeCount() {
+    const sql = "SELECT pg_stat_get_analyze_count('invoices'::regclass) AS count";
+    return (await server.pool.query(sql)).rows[0].count;
+  }
+  await importContacts('1,Ruiz,');
+  const rows = Array.from({ length: 500 }, (_, index) => `${index},1,100,0`);
+  const countBefore = await getAnalyzeCount();
+
+  await admin.importCsv(staff, 'invoices', ['Invoice number,Contact ID,Total,Paid', ...rows]);
+
+  await expect.poll(getAnalyzeCount).toBe(countBefore + 2);
+});
+
 test('reports progress on a long file', async () => {
   const reportProgress = vi.fn();
   const rows = Array.from({ length: 5001 }, (_, index) => `${index},Ruiz`);

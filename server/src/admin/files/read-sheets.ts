@@ -4,7 +4,6 @@ import { CommandError } from '../command-error.js';
 import { parseCsv } from './csv.js';
 import { checkByteCount, MAX_FILE_BYTES } from './file-limits.js';
 import type { HeaderCounter, Sheet } from './sheet.js';
-import { parseXlsx } from './xlsx.js';
 
 /** Reads an xlsx workbook if `filePath` has that extension, and otherwise a CSV file. */
 export async function readSheets(
@@ -21,6 +20,9 @@ export async function readSheets(
   checkByteCount('The file', fileStats.size, MAX_FILE_BYTES);
 
   const bytes = await readFile(filePath);
-  const isWorkbook = extname(filePath).toLowerCase() === '.xlsx';
-  return isWorkbook ? parseXlsx(bytes) : [{ name: '', rows: parseCsv(bytes, countKnownHeaders) }];
+  if (extname(filePath).toLowerCase() === '.xlsx') {
+    const { parseXlsx } = await import('./xlsx.js');
+    return parseXlsx(bytes);
+  }
+  return [{ name: '', rows: parseCsv(bytes, countKnownHeaders) }];
 }

@@ -98,15 +98,3 @@ export function* iterateBatches<Item>(
     }
   }
 }
-
-/** Runs `sql` with the tenant id as $1, the write time as $2 and a JSON array of records as $3. */
-export async function writeRecords(
-  write: TenantWrite,
-  sql: string,
-  records: object[],
-  job: ImportJob,
-): Promise<void> {
-  for (const batch of iterateBatches(records, 'Wrote', job)) {
-    await write.client.query(sql, [write.tenantId, write.writeTime, JSON.stringify(batch)]);
-  }
-}

@@ -1,15 +1,8 @@
+import { BLANK_CONTACT_FIELDS } from '../../../contacts/contact-schemas.js';
 import { MERGED_FIELDS, type ContactFields } from './contact-rows.js';
 import type { ImportedFields, StoredContact } from './stored-contacts.js';
 
-export const EMPTY_FIELDS: ContactFields = {
-  firstName: '',
-  lastName: '',
-  company: null,
-  email: null,
-  phone: null,
-  address: null,
-  membershipStatus: 'none',
-};
+export const EMPTY_FIELDS: ContactFields = { ...BLANK_CONTACT_FIELDS, membershipStatus: 'none' };
 
 /**
  * Merges `fileFields` into `contact` three ways, with the previous import as the common ancestor.

@@ -1,7 +1,8 @@
 import { buildSearchText } from '../../../contacts/search-text.js';
 import { queryRows, type Queryable } from '../../../database/queries.js';
 import type { TenantWrite } from '../../../database/tenant-write.js';
-import { writeRecords, type Changes, type ImportJob } from '../merge-plan.js';
+import type { Changes, ImportJob } from '../merge-plan.js';
+import { analyzeInsertedRows, writeRecords } from '../write-records.js';
 import type { ContactFields } from './contact-rows.js';
 
 export const INHERITABLE_FIELDS = ['company', 'membershipStatus'] as const;
@@ -60,21 +61,24 @@ const CONTACT_RECORDS = `json_to_recordset($3) AS record (id uuid, "sourceId" te
   "firstName" text, "lastName" text, company text, email text, phone text, address text,
   "membershipStatus" text, "organizationContactId" uuid, "importedFields" jsonb, "searchText" text)`;
 
+const INSERT_CONTACTS = `
+  INSERT INTO contacts (tenant_id, updated_at, id, source_id, first_name, last_name, company, email,
+    phone, address, membership_status, organization_contact_id, imported_fields, search_text)
+  SELECT $1, $2, * FROM ${CONTACT_RECORDS}`;
+
 /** An organization must precede its people in `created`, because of the foreign key. */
 export async function saveContacts(
   write: TenantWrite,
   { created, updated }: Changes<StoredContact>,
   job: ImportJob,
 ): Promise<void> {
-  await writeRecords(
-    write,
-    `INSERT INTO contacts (tenant_id, updated_at, id, source_id, first_name, last_name, company,
-       email, phone, address, membership_status, organization_contact_id, imported_fields,
-       search_text)
-     SELECT $1, $2, * FROM ${CONTACT_RECORDS}`,
-    created.map(addSearchText),
-    job,
-  );
+  const independent = created.filter(contact => contact.organizationContactId === null);
+  const affiliated = created.filter(contact => contact.organizationContactId !== null);
+  await writeRecords(write, INSERT_CONTACTS, independent, job, addSearchText);
+  if (affiliated.length > 0 || updated.length > 0) {
+    await analyzeInsertedRows(write, 'contacts', independent.length);
+  }
+  await writeRecords(write, INSERT_CONTACTS, affiliated, job, addSearchText);
   await writeRecords(
     write,
     `UPDATE contacts
@@ -85,8 +89,9 @@ export async function saveContacts(
          search_text = "searchText", updated_at = $2, updated_by = NULL
      FROM ${CONTACT_RECORDS}
      WHERE tenant_id = $1 AND contacts.id = record.id`,
-    updated.map(addSearchText),
+    updated,
     job,
+    addSearchText,
   );
 }
 
@@ -107,5 +112,5 @@ export async function saveImportedFields(
 }
 
 function addSearchText(contact: StoredContact): StoredContact & { searchText: string } {
-  return { ...contact, searchText: buildSearchText(contact) };
+  return { searchText: buildSearchText(contact), ...contact };
 }

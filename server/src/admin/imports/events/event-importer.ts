@@ -9,12 +9,12 @@ import { buildMatchKey, groupByKey, matchRows, removeRepeatedRows } from '../mat
 import {
   chooseValue,
   collectChanges,
-  writeRecords,
   type Importer,
   type ImportJob,
   type Merge,
   type MergePlan,
 } from '../merge-plan.js';
+import { analyzeInsertedRows, writeRecords } from '../write-records.js';
 import { EVENT_COLUMNS, parseEventRow, type EventField, type EventRow } from './event-rows.js';
 import { getTicketTypeKey, loadTicketTypes, saveTicketTypes } from './ticket-types.js';
 
@@ -139,4 +139,5 @@ async function saveEvents(
     events,
     job,
   );
+  await analyzeInsertedRows(write, 'events', events.length);
 }

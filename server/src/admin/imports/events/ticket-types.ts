@@ -2,7 +2,8 @@ import { queryRows, type Queryable } from '../../../database/queries.js';
 import type { TenantWrite } from '../../../database/tenant-write.js';
 import type { TicketType } from '../../../events/event-schemas.js';
 import { buildMatchKey } from '../matching.js';
-import { writeRecords, type Changes, type ImportJob } from '../merge-plan.js';
+import type { Changes, ImportJob } from '../merge-plan.js';
+import { analyzeInsertedRows, writeRecords } from '../write-records.js';
 
 /** The type of a ticket whose row names none. */
 export const DEFAULT_TICKET_TYPE_NAME = 'General Admission';
@@ -48,4 +49,5 @@ export async function saveTicketTypes(
     [...created, ...updated],
     job,
   );
+  await analyzeInsertedRows(write, 'ticket_types', created.length);
 }

@@ -1,6 +1,7 @@
 import { queryRows, type Queryable } from '../../../database/queries.js';
 import type { TenantWrite } from '../../../database/tenant-write.js';
-import { writeRecords, type ImportJob } from '../merge-plan.js';
+import type { ImportJob } from '../merge-plan.js';
+import { analyzeInsertedRows, writeRecords } from '../write-records.js';
 import type { InvoicePayment } from './posting.js';
 
 /** The columns of an invoice that imports set. `recomputeInvoices` derives the others. */
@@ -94,6 +95,7 @@ export async function saveInvoices(
     invoices,
     job,
   );
+  await analyzeInsertedRows(write, 'invoices', invoices.length);
 }
 
 export async function savePostings(

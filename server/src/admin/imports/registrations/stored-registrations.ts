@@ -1,7 +1,8 @@
 import { queryRows, type Queryable } from '../../../database/queries.js';
 import type { TenantWrite } from '../../../database/tenant-write.js';
 import type { Registration } from '../../../events/registration-schemas.js';
-import { writeRecords, type Changes, type ImportJob } from '../merge-plan.js';
+import type { Changes, ImportJob } from '../merge-plan.js';
+import { analyzeInsertedRows, writeRecords } from '../write-records.js';
 
 export interface StoredRegistration extends Pick<
   Registration,
@@ -58,6 +59,7 @@ export async function saveRegistrations(
     created,
     job,
   );
+  await analyzeInsertedRows(write, 'registrations', created.length);
   await writeRecords(
     write,
     `UPDATE registrations
