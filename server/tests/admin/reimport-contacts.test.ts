@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { readFeedToEnd } from '../support/change-feed.js';
-import { countRows, insertContact } from '../support/factories.js';
+import { countRows } from '../support/factories.js';
 import { setUpTestServer, signInToNewTenant } from '../support/test-server.js';
 import { createAdmin, findRow } from './admin-steps.js';
 
