@@ -1,17 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_HEADLINE_SCALE, palette, radii, spacing, textPresets } from '../theme';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+import { useIsFirstInSheetQueue } from './sheet-queue';
+import { useKeyboardHeight } from './use-keyboard-height';
+
+export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -24,8 +20,30 @@ interface SheetProps {
   isFullHeight?: boolean;
 }
 
-/** A slide-up sheet, shown while it is mounted. iOS shows a second sheet only inside the first. */
-export function Sheet({
+/**
+ * A slide-up sheet, shown while it is mounted on the focused screen. It waits until every earlier
+ * sheet has unmounted, so sheets must not be nested.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isShown = useIsFirstInSheetQueue(useIsFocused());
+
+  return isShown ? (
+    <IsInSheetContext value>
+      <SheetModal {...props} />
+    </IsInSheetContext>
+  ) : null;
+}
+
+/** Replaces `KeyboardAvoidingView`, which ignores a keyboard that opened before it mounted. */
+function useBottomPadding(): number {
+  const bottomInset = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardHeight();
+  return Platform.OS === 'android'
+    ? keyboardHeight + bottomInset
+    : Math.max(keyboardHeight, bottomInset);
+}
+
+function SheetModal({
   title,
   onClose,
   children,
@@ -33,7 +51,7 @@ export function Sheet({
   isFullHeight = false,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const paddingBottom = useBottomPadding();
 
   return (
     <Modal
@@ -43,7 +61,7 @@ export function Sheet({
       animationType="slide"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={styles.scrim}>
         <Pressable
           aria-hidden
           focusable={false}
@@ -51,8 +69,11 @@ export function Sheet({
           style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.section }]}
         />
         <View
+          testID="sheet"
+          // A flattened view is not the native parent of its children, so it would miss the gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: bottomInset }]}
+          style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom }]}
         >
           <Text role="heading" maxFontSizeMultiplier={MAX_HEADLINE_SCALE} style={styles.title}>
             {title}
@@ -66,7 +87,7 @@ export function Sheet({
           )}
           {footer ? <View style={styles.section}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

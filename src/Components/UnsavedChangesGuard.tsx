@@ -1,4 +1,11 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  useNavigationState,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
@@ -27,8 +34,18 @@ export function DiscardSheet({ onDiscard, onKeepEditing }: DiscardSheetProps): R
  */
 export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactElement | null {
   const navigation = useNavigation();
+  const route = useRoute();
+  const coveringScreenCount = useNavigationState(
+    ({ index, routes }) => index - routes.findIndex(({ key }) => key === route.key),
+  );
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isActive, ({ data }) => {
+    setBlockedAction(data.action);
+    // Pressing the active tab also removes covered screens, which cannot show a sheet.
+    if (coveringScreenCount > 0) {
+      navigation.dispatch(StackActions.pop(coveringScreenCount));
+    }
+  });
 
   if (!blockedAction) {
     return null;

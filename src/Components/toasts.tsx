@@ -20,12 +20,18 @@ export function showSaveFailure(): void {
   showToast('error', SAVE_FAILED_MESSAGE);
 }
 
+/** Fills a parent that avoids the keyboard. The library's `avoidKeyboard` works only on iOS. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
     <View style={styles.host}>
-      <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetQueueProvider } from '../Components/sheet-queue';
 import { ToastHost } from '../Components/toasts';
 import { palette } from '../theme';
 import { SyncBanner } from './SyncBanner';
@@ -15,9 +16,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <SyncBanner />
-        {children}
+        <SheetQueueProvider>{children}</SheetQueueProvider>
+        <ToastHost />
       </View>
-      <ToastHost />
     </KeyboardAvoidingView>
   );
 }

@@ -6,6 +6,7 @@ import { cleanText } from '../../Formatting/text';
 import { spacing } from '../../theme';
 import { type FieldDescriptor, getFieldError } from './field-descriptor';
 import { TextField } from './TextField';
+import { useAutoFocus } from './use-auto-focus';
 
 interface FieldFormProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -25,6 +26,12 @@ export function FieldForm<Values extends FieldValues>({
   autoFocus = false,
   trailing,
 }: FieldFormProps<Values>): ReactElement {
+  const [firstField] = fields;
+  const nativeAutoFocus = useAutoFocus(
+    autoFocus,
+    () => firstField && form.setFocus(firstField.name),
+  );
+
   function validateField(field: FieldDescriptor<Values>, text: string): string | undefined {
     const hasAlternative =
       field.alternativeName !== undefined &&
@@ -62,7 +69,7 @@ export function FieldForm<Values extends FieldValues>({
               onChangeText={onChange}
               onBlur={onBlur}
               errorMessage={fieldState.error?.message}
-              autoFocus={autoFocus && index === 0}
+              autoFocus={nativeAutoFocus && field === firstField}
               trailing={trailing}
               {...(field.inputProps?.multiline ? {} : getReturnKeyProps(index))}
               {...field.inputProps}

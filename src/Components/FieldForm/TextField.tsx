@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { MIN_TOUCH_SIZE, palette, spacing, textPresets } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing, textPresets } from '../../theme';
 import { IconButton } from '../IconButton';
 import { FieldFrame } from './FieldFrame';
+import { INPUT_APPEARANCE_PROPS } from './input-appearance';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -28,9 +29,7 @@ export function TextField({
     <FieldFrame label={label} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
-        keyboardAppearance="dark"
-        selectionColor={palette.accent}
-        placeholderTextColor={palette.mutedText}
+        {...INPUT_APPEARANCE_PROPS}
         secureTextEntry={secureTextEntry && !isRevealed}
         style={[styles.input, style]}
         {...inputProps}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, palette, radii, spacing, textPresets } from '../../theme';
+import { INPUT_APPEARANCE_PROPS } from '../FieldForm/input-appearance';
+import { useAutoFocus } from '../FieldForm/use-auto-focus';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -14,20 +16,27 @@ export interface SearchPillProps extends Pick<TextInputProps, 'onFocus' | 'onBlu
   onChangeText: (text: string) => void;
 }
 
-export function SearchPill({ accessibleName, ...inputProps }: SearchPillProps): ReactElement {
+export function SearchPill({
+  accessibleName,
+  autoFocus = false,
+  ...inputProps
+}: SearchPillProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const nativeAutoFocus = useAutoFocus(autoFocus, () => inputRef.current?.focus());
+
   return (
     <View style={styles.pill}>
       <Icon name="magnify" />
       <TextInput
+        ref={inputRef}
         aria-label={accessibleName}
+        autoFocus={nativeAutoFocus}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        keyboardAppearance="dark"
-        selectionColor={palette.accent}
-        placeholderTextColor={palette.mutedText}
+        {...INPUT_APPEARANCE_PROPS}
         style={styles.input}
         {...inputProps}
       />

@@ -6,6 +6,7 @@ import { spacing } from '../../theme';
 import { ADD_BUTTON_CLEARANCE, AddButton, type AddButtonProps } from '../AddButton';
 import { ScrollBody } from '../ScrollBody';
 import { usePullToRefresh } from '../use-pull-to-refresh';
+import { useScrollToFocusedInput } from '../use-scroll-to-focused-input';
 import type { ListRow, ListSection } from './list-sections';
 
 // FlashList otherwise keeps the visible rows still, which hides a row added at the top.
@@ -38,6 +39,7 @@ export function SectionedList({
   const rows = useMemo(() => sections.flat(), [sections]);
   const refreshControl = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<ListRow>>(null);
+  const scrollProps = useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -65,6 +67,7 @@ export function SectionedList({
           indicatorStyle="white"
           refreshControl={refreshControl}
           onEndReached={onEndReached}
+          {...scrollProps}
         />
       )}
       {addButton && <AddButton {...addButton} />}
