@@ -9,6 +9,7 @@ const MAX_QUERY_LENGTH = 254;
 const APOSTROPHES = /['‘’ʻʼ`´]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const DASHES = /[\u2010-\u2015]/g;
+const NON_ASCII_RUNS = /[^ -~]+/g;
 const SEPARATORS_BETWEEN_DIGITS = /(\d)[\s().-]+(?=\d)/g;
 const TRUNCATED_SURROGATE_PAIR = /[\ud800-\udbff]$/;
 const PHONE_NUMBER = /^[+(]*\d[\d().-]*$/;
@@ -25,12 +26,15 @@ const BASE_LETTERS = new Map([
   ['ς', 'σ'],
 ]);
 
+/** `normalize` is slow and leaves ASCII unchanged, so only the other characters are passed here. */
+function removeAccents(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').normalize('NFC');
+}
+
 export function normalizeText(text: string): string {
   return text
     .replace(APOSTROPHES, '')
-    .normalize('NFKD')
-    .replace(COMBINING_ACCENTS, '')
-    .normalize('NFC')
+    .replace(NON_ASCII_RUNS, removeAccents)
     .toLowerCase()
     .replace(/[^ -~]/g, character => BASE_LETTERS.get(character) ?? character)
     .replace(DASHES, '-')
