@@ -10,29 +10,33 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface DiscardSheetProps {
-  onDiscard: () => void;
-  onKeepEditing: () => void;
+interface DiscardPrompt {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
 }
 
-export function DiscardSheet({ onDiscard, onKeepEditing }: DiscardSheetProps): ReactElement {
-  return (
-    <ConfirmSheet
-      title="Discard changes?"
-      message="What you entered hasn't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={onDiscard}
-      onCancel={onKeepEditing}
-    />
-  );
+const DEFAULT_PROMPT: DiscardPrompt = {
+  title: 'Discard changes?',
+  message: "What you entered hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+interface UnsavedChangesGuardProps {
+  isActive: boolean;
+  prompt?: DiscardPrompt;
 }
 
 /**
  * Asks before the screen is removed by a button, a swipe or Android's back button. A form passes
  * `isDirty && !isSubmitting`, so that its own navigation after a save goes through.
  */
-export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactElement | null {
+export function UnsavedChangesGuard({
+  isActive,
+  prompt = DEFAULT_PROMPT,
+}: UnsavedChangesGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const route = useRoute();
   const coveringScreenCount = useNavigationState(
@@ -51,12 +55,13 @@ export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactE
     return null;
   }
   return (
-    <DiscardSheet
-      onDiscard={() => {
+    <ConfirmSheet
+      {...prompt}
+      onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}
-      onKeepEditing={() => setBlockedAction(null)}
+      onCancel={() => setBlockedAction(null)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, palette, radii, spacing, textPresets } from '../../theme';
 import { INPUT_APPEARANCE_PROPS } from '../FieldForm/input-appearance';
@@ -9,11 +9,12 @@ import { IconButton } from '../IconButton';
 
 const MAX_QUERY_LENGTH = 100;
 
-export interface SearchPillProps extends Pick<TextInputProps, 'onFocus' | 'onBlur' | 'autoFocus'> {
+interface SearchPillProps {
   accessibleName: string;
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 }
 
 export function SearchPill({
