@@ -21,9 +21,9 @@ function startJsonEndpoint(status, body, headers = {}) {
   });
 }
 
-function verifyPassword(systemFields, timeoutSeconds = 60) {
+function verifyPassword(systemFields, timeoutMs = 60_000) {
   const system = { clientId: null, encryptedClientSecret: null, scope: null, ...systemFields };
-  return createMembershipClient(ENCRYPTION_KEY, timeoutSeconds).verifyPassword(
+  return createMembershipClient(ENCRYPTION_KEY, timeoutMs).verifyPassword(
     system,
     'dana',
     'password',
@@ -34,6 +34,9 @@ test.each([
   ['a lowercase token_type', { token_type: 'bearer' }],
   ['vendor fields', { Permissions: [{ AccountId: 1 }], '.issued': 'Fri, 08 Jan 2027', userId: 7 }],
   ['expires_in as a string', { expires_in: '1199' }],
+  ['null optional fields', { refresh_token: null, scope: null }],
+  ['no token_type', { token_type: undefined }],
+  ['an id_token', { id_token: 'header.payload.signature' }],
 ])('returns true for a token response with %s', async (_description, fields) => {
   const tokenUrl = await startJsonEndpoint(200, {
     access_token: 'token',
@@ -56,19 +59,30 @@ test.each([
 
 test.each([
   ['a 200 without a token', 200, { error: 'login_failed' }],
+  ['a 200 with an empty token', 200, { access_token: '' }],
+  ['a 400 with a token', 400, { access_token: 'token' }],
   ['a 400 with invalid_scope', 400, { error: 'invalid_scope' }],
   ['a 401 without an error code', 401, {}],
   ['a 429', 429, { error: 'slow_down' }],
+  ['a 500 with invalid_grant', 500, { error: 'invalid_grant' }],
 ])('reports %s as unavailable', async (_description, status, body) => {
   const tokenUrl = await startJsonEndpoint(status, body);
 
   await expect(verifyPassword({ tokenUrl })).rejects.toMatchObject(UNAVAILABLE_ERROR);
 });
 
+test("names the endpoint's status in the error's cause", async () => {
+  const tokenUrl = await startTokenEndpoint((_request, response) => response.writeHead(404).end());
+
+  await expect(verifyPassword({ tokenUrl })).rejects.toMatchObject({
+    cause: { message: expect.stringContaining('status 404') },
+  });
+});
+
 test('reports a timeout as unavailable', async () => {
   const tokenUrl = await startTokenEndpoint(() => {});
 
-  await expect(verifyPassword({ tokenUrl }, 0.125)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  await expect(verifyPassword({ tokenUrl }, 100)).rejects.toMatchObject(UNAVAILABLE_ERROR);
 });
 
 test('applies the timeout to a response body that never ends', async () => {
@@ -76,7 +90,7 @@ test('applies the timeout to a response body that never ends', async () => {
     response.writeHead(200, { 'Content-Type': 'application/json' }).write('{');
   });
 
-  await expect(verifyPassword({ tokenUrl }, 0.5)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  await expect(verifyPassword({ tokenUrl }, 500)).rejects.toMatchObject(UNAVAILABLE_ERROR);
 });
 
 test('reports a refused connection as unavailable', async () => {

@@ -149,7 +149,7 @@ describe('with a failing membership system', () => {
   test('holds no database connection while the token request hangs', async () => {
     const staff = await insertStaffAccount(server);
     const instance = await server.startInstance({
-      membershipClient: createMembershipClient(DEV_ENCRYPTION_KEY, 60),
+      membershipClient: createMembershipClient(DEV_ENCRYPTION_KEY, 60_000),
     });
     server.membershipSystem.injectFailure('hang');
 

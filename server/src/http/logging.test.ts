@@ -51,8 +51,7 @@ test('logs a 5xx at the error level with its cause', async () => {
     level: 50,
     err: {
       code: 'membership_system_unavailable',
-      stack: expect.stringContaining('invalid_client'),
-      cause: { stack: expect.any(String) },
+      cause: { stack: expect.stringContaining('invalid_client') },
     },
   });
 });
