@@ -1,3 +1,4 @@
+import { E_TIMEOUT as SEMAPHORE_TIMEOUT_ERROR } from 'async-mutex';
 import pg from 'pg';
 
 /**
@@ -17,7 +18,7 @@ const CONNECTION_ERROR_MESSAGE_PATTERN =
 export function isDatabaseUnavailable(error: unknown): boolean {
   return error instanceof pg.DatabaseError
     ? UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '')
-    : isConnectionError(error);
+    : isConnectionError(error) || error === SEMAPHORE_TIMEOUT_ERROR;
 }
 
 /** Returns whether `error` means that no response came from PostgreSQL. */

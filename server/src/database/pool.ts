@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
+export const DEFAULT_CONNECTION_TIMEOUT_MS = 30_000;
+
 /** Parses values to their API representation, so that a row needs no mapping. */
 function createTypeParsers(): pg.TypeOverrides {
   const typeParsers = new pg.TypeOverrides();
@@ -17,8 +19,7 @@ function createTypeParsers(): pg.TypeOverrides {
 export const REQUEST_POOL_OPTIONS: pg.PoolConfig = {
   // Every search scans the trigram index's pending list, whose default of 4 MB suits only imports.
   options: '-c gin_pending_list_limit=64kB',
-  // The timeouts answer the app within its 15 seconds, and keep writes that wait for one tenant's
-  // import from occupying every connection.
+  // The timeouts answer the app within its 15 seconds.
   connectionTimeoutMillis: 5_000,
   lock_timeout: 2_000,
   statement_timeout: 6_000,
@@ -30,7 +31,7 @@ export const REQUEST_POOL_OPTIONS: pg.PoolConfig = {
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 30_000,
+    connectionTimeoutMillis: DEFAULT_CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
     ...options,
   });

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { insertTenantRows } from '../../dev/insert-rows.js';
 import { countRows } from '../../tests/support/factories.js';
 import { getTenantClock, lockTenantClock } from '../../tests/support/tenant-clock.js';
@@ -9,6 +9,7 @@ import {
 } from '../../tests/support/test-server.js';
 import { isDatabaseUnavailable } from './database-errors.js';
 import { createPool } from './pool.js';
+import { MAX_WRITES_PER_TENANT } from './tenant-write-limit.js';
 import { runTenantWrite } from './tenant-write.js';
 
 const server = await setUpTestServer();
@@ -20,6 +21,13 @@ beforeEach(async () => {
 
 function runWrite(callback) {
   return runTenantWrite(server.pool, staff.tenantId, callback);
+}
+
+/** Starts `count` writes that wait for the tenant's lock until the test ends. */
+async function startBlockedWrites(count) {
+  const releaseLock = await lockTenantClock(staff);
+  const writes = Array.from({ length: count }, () => runWrite(async () => {}));
+  onTestFinished(() => Promise.all([releaseLock(), ...writes]));
 }
 
 function postTask(caller) {
@@ -112,9 +120,18 @@ describe("while another transaction holds the tenant's lock", async () => {
     expect((await staff.api.get('/tasks')).status).toBe(200);
   });
 
-  test("another tenant's write succeeds", async () => {
+  test("reports a write that times out behind the tenant's limit as unavailable", async () => {
+    const poolWithShortTimeout = createPool(server.databaseUrl, { connectionTimeoutMillis: 1 });
+    await startBlockedWrites(MAX_WRITES_PER_TENANT);
+
+    const result = runTenantWrite(poolWithShortTimeout, staff.tenantId, async () => {});
+
+    await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+  });
+
+  test("another tenant's write succeeds although more writes wait than the pool has connections", async () => {
     const otherStaff = await signInToNewTenant(server);
-    await lockTenantClock(staff);
+    await startBlockedWrites(25);
 
     expect((await postTask(otherStaff)).status).toBe(201);
   });

@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { isConnectionError } from './database-errors.js';
 import { queryRow } from './queries.js';
+import { limitTenantWrites } from './tenant-write-limit.js';
 
 export interface TenantWrite {
   client: PoolClient;
@@ -14,17 +15,28 @@ export interface TenantWrite {
  * that any write takes. A tenant's writes are therefore serial: what `callback` reads cannot change
  * before it commits. `callback` must make no network call and must query only through `client`.
  */
-export async function runTenantWrite<Result>(
+export function runTenantWrite<Result>(
   pool: Pool,
   tenantId: string,
   callback: (write: TenantWrite) => Promise<Result>,
+): Promise<Result> {
+  return limitTenantWrites(pool, tenantId, () =>
+    runTransaction(pool, async client => {
+      const writeTime = await advanceTenantClock(client, tenantId);
+      return callback({ client, tenantId, writeTime });
+    }),
+  );
+}
+
+async function runTransaction<Result>(
+  pool: Pool,
+  callback: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
     await client.query('BEGIN');
-    const writeTime = await advanceTenantClock(client, tenantId);
-    const result = await callback({ client, tenantId, writeTime });
+    const result = await callback(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
