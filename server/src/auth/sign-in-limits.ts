@@ -14,8 +14,7 @@ interface Counter {
 
 /**
  * Runs `verifyPassword` unless the account has too many recent failures, from `address` or overall.
- * No limit applies to an address alone, because colleagues share one. An attempt is counted before
- * it runs, so that concurrent guesses cannot exceed a limit, and refunded unless it returns false.
+ * No limit applies to an address alone, because colleagues share one.
  */
 export async function limitFailedSignIns(
   pool: Pool,
@@ -25,17 +24,12 @@ export async function limitFailedSignIns(
   const addressCounter = createCounter(pool, MAX_FAILURES_PER_ADDRESS, [account, address]);
   const accountCounter = createCounter(pool, MAX_FAILURES_PER_ACCOUNT, [account]);
   // In this order, a blocked address cannot use up the account's attempts from other addresses.
-  await countAttempt(addressCounter);
-  await countAttempt(accountCounter);
-
-  const isVerified = await verifyPassword().catch(async (error: unknown) => {
-    await refundAttempt(addressCounter);
-    await refundAttempt(accountCounter);
-    throw error;
-  });
+  const isVerified = await runCountedAttempt(addressCounter, () =>
+    runCountedAttempt(accountCounter, verifyPassword),
+  );
   if (isVerified) {
     await addressCounter.limiter.delete(addressCounter.key);
-    await refundAttempt(accountCounter);
+    await decrementCounter(accountCounter);
   }
   return isVerified;
 }
@@ -53,7 +47,22 @@ function createCounter(pool: Pool, maxFailures: number, keyParts: unknown[]): Co
   return { limiter, key: createHash('sha256').update(JSON.stringify(keyParts)).digest('hex') };
 }
 
-async function countAttempt({ limiter, key }: Counter): Promise<void> {
+/** Counts before `attempt` runs, so that concurrent guesses cannot exceed the limit. */
+async function runCountedAttempt(
+  counter: Counter,
+  attempt: () => Promise<boolean>,
+): Promise<boolean> {
+  await incrementCounter(counter);
+  try {
+    return await attempt();
+  } catch (error) {
+    await decrementCounter(counter);
+    throw error;
+  }
+}
+
+/** Throws `rate_limited` if the counter exceeds its limit. */
+async function incrementCounter({ limiter, key }: Counter): Promise<void> {
   try {
     await limiter.consume(key);
   } catch (rejection) {
@@ -61,16 +70,11 @@ async function countAttempt({ limiter, key }: Counter): Promise<void> {
       throw rejection;
     }
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-    throw new ApiError(
-      'rate_limited',
-      `Too many failed sign-ins; retry in ${retryAfterSeconds} s`,
-      {
-        retryAfterSeconds,
-      },
-    );
+    const message = `Too many failed sign-ins; retry in ${retryAfterSeconds} s`;
+    throw new ApiError('rate_limited', message, { retryAfterSeconds });
   }
 }
 
-async function refundAttempt({ limiter, key }: Counter): Promise<void> {
+async function decrementCounter({ limiter, key }: Counter): Promise<void> {
   await limiter.reward(key);
 }
