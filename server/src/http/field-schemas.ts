@@ -13,7 +13,7 @@ const PHONE_PATTERN = /^\D*(\d\D*){7,15}$/;
  * Trims `text`, removes control characters other than white space, and replaces lone surrogates.
  * They arrive invisibly in pasted text, and PostgreSQL rejects some of them.
  */
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return text
     .replace(/(?!\s)\p{Control}/gu, '')
     .replace(/\p{Surrogate}/gu, '\uFFFD')
@@ -50,7 +50,7 @@ export const dateSchema = z.iso.date().refine(date => date >= '0001', 'Year must
 /** Pass a parsed value to PostgreSQL as a Date: it rejects some ISO 8601 offsets and fractions. */
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-export const emailSchema = z.email().max(254);
+export const emailSchema = createTextSchema(254).check(z.email());
 
 export const phoneSchema = createTextSchema(40).regex(PHONE_PATTERN, 'Expected 7 to 15 digits');
 

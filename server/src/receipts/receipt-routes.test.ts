@@ -48,6 +48,12 @@ test('sends one message to the given address', async () => {
   ]);
 });
 
+test('trims the address', async () => {
+  await postReceipt({ email: ` ${EMAIL} ` }).expect(204);
+
+  expect(messages).toMatchObject([{ recipients: [EMAIL] }]);
+});
+
 test('stores the recipient of the latest receipt', async () => {
   await postReceipt().expect(204);
 
@@ -156,6 +162,14 @@ test.each([
 
   expect(response.status).toBe(404);
   expect(messages).toEqual([]);
+});
+
+test("returns 404 for another tenant's transaction to a tenant without payments", async () => {
+  staff = await signInToNewTenant(server, { paymentsEnabled: false });
+
+  const response = await postReceipt();
+
+  expect(response.status).toBe(404);
 });
 
 test('returns 403 once payments are disabled', async () => {

@@ -22,8 +22,8 @@ export const receiptOperations: Operation[] = [
       errors: ['payments_disabled', 'not_found', 'receipt_not_sent'],
     },
     async ({ body: { transactionId, email }, caller: { tenantId } }, { pool, mailer }) => {
-      await requirePaymentsEnabled(pool, tenantId);
       const transaction = await getTransaction(pool, tenantId, transactionId);
+      await requirePaymentsEnabled(pool, tenantId);
       const chipFields = await getChipFields(pool, tenantId, transactionId);
       const message = buildReceiptMessage(await getTenant(pool, tenantId), transaction, chipFields);
       try {
