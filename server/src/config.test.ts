@@ -37,6 +37,7 @@ test.each([
   ['PORT', '65536'],
   ['SMTP_URL', 'https://127.0.0.1'],
   ['MAIL_FROM', 'Lapel'],
+  ['TRUST_PROXY', 'proxy.example'],
 ])('rejects %s=%s by name', (name, value) => {
   expect(() => parseVariables({ [name]: value })).toThrow(`${name}: `);
 });

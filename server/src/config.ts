@@ -1,6 +1,5 @@
+import express from 'express';
 import { z } from 'zod';
-
-export class ConfigurationError extends Error {}
 
 export const databaseUrlSchema = z
   .string('Not set')
@@ -14,11 +13,9 @@ export const encryptionKeySchema = z
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 /** Express reads a number as a hop count, and a string as a list of addresses or subnets. */
-const trustProxySchema = z.union([
-  z.string().regex(/^\d+$/).transform(Number),
-  z.stringbool(),
-  z.string(),
-]);
+const trustProxySchema = z
+  .union([z.string().regex(/^\d+$/).transform(Number), z.stringbool(), z.string()])
+  .refine(isValidTrustProxy, 'Expected a hop count, or a list of IP addresses and subnets');
 
 export const serverEnvironmentSchema = z
   .object({
@@ -37,7 +34,7 @@ export const serverEnvironmentSchema = z
     error: 'Required with STRIPE_SECRET_KEY, because refunds arrive by webhook',
   });
 
-/** Throws a ConfigurationError that names each invalid variable. An empty variable is unset. */
+/** Throws an error that names each invalid variable. An empty variable is unset. */
 export function parseEnvironment<Variables>(
   schema: z.ZodType<Variables>,
   environment: NodeJS.ProcessEnv = process.env,
@@ -46,7 +43,16 @@ export function parseEnvironment<Variables>(
   const result = schema.safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     const lines = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
-    throw new ConfigurationError(lines.join('\n'));
+    throw new Error(lines.join('\n'));
   }
   return result.data;
+}
+
+function isValidTrustProxy(value: unknown): boolean {
+  try {
+    express().set('trust proxy', value);
+    return true;
+  } catch {
+    return false;
+  }
 }
