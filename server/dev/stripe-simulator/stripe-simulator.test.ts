@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 import request from 'supertest';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createStripeClient } from '../../src/payments/stripe-client.js';
 import {
   SIMULATOR_SECRET_KEY,
@@ -45,6 +45,13 @@ test.each([
     .expect(200);
 
   expect(await stripe.paymentIntents.retrieve(intent.id, {}, ACCOUNT)).toMatchObject({ status });
+});
+
+test('gives clients the host that it listens on', async () => {
+  const { address, close } = await startStripeSimulator(0, 'localhost');
+  onTestFinished(close);
+
+  expect(address.host).toBe('localhost');
 });
 
 test('POST /test/present-card allows cross-origin requests', async () => {

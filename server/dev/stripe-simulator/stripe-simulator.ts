@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-
 import cors from 'cors';
 import express from 'express';
 import { z } from 'zod';
 
+import { startHttpListener } from '../../src/http/listener.js';
 import type { StripeAddress } from '../../src/payments/stripe-client.js';
 import { createApiRouter } from './api-routes.js';
 import {
@@ -57,8 +55,8 @@ export interface StripeSimulator {
 }
 
 /**
- * Starts an in-memory stand-in for Stripe's API. Port 0 selects an ephemeral port. The returned
- * address is always loopback; a `listenHost` of 0.0.0.0 also admits a phone on the local network.
+ * Starts an in-memory stand-in for Stripe's API. Port 0 selects an ephemeral port.
+ * A `listenHost` of 0.0.0.0 also admits a phone on the local network.
  */
 export async function startStripeSimulator(
   requestedPort = 0,
@@ -87,14 +85,12 @@ export async function startStripeSimulator(
     response.status(status).json(body);
   });
 
-  const host = '127.0.0.1';
-  const server = app.listen(requestedPort, listenHost);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const listener = await startHttpListener(app, { host: listenHost, port: requestedPort });
+  const url = new URL(listener.url.replace('//0.0.0.0', '//127.0.0.1'));
 
   return {
-    url: `http://${host}:${port}`,
-    address: { protocol: 'http', host, port },
+    url: url.origin,
+    address: { protocol: 'http', host: url.hostname, port: url.port },
     listIntents: accountId => store.listIntents(accountId),
     presentCard,
     refundCharge: (clientSecret, amountCents) =>
@@ -102,10 +98,6 @@ export async function startStripeSimulator(
     injectFailure: (operation, mode, requestCount = Infinity) =>
       failures.addFailure(operation, mode, requestCount),
     releaseFailures: () => failures.releaseFailures(),
-    close: async () => {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () => listener.close(0),
   };
 }
