@@ -10,10 +10,11 @@ import { closeOnSignal, startServer } from './server.js';
 async function runServer(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema);
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: signingSecret } = environment;
+  const logger = createLogger('info');
   const server = await startServer(
     {
       pool: createPool(environment.DATABASE_URL, REQUEST_POOL_OPTIONS),
-      logger: createLogger('info'),
+      logger,
       membershipClient: createMembershipClient(environment.ENCRYPTION_KEY),
       mailer: createMailer(environment.SMTP_URL, environment.MAIL_FROM),
       stripe: secretKey ? createStripeClient(secretKey) : null,
@@ -24,6 +25,7 @@ async function runServer(): Promise<void> {
     { host: environment.HOST, port: environment.PORT },
   );
   closeOnSignal(server);
+  logger.info({ url: server.url }, 'Listening');
 }
 
 await runServer().catch(exitWithError);

@@ -6,7 +6,7 @@ import { startPaymentJob } from './payments/payment-job.js';
 
 const PURGE_INTERVAL_MS = 10 * 60 * 1000;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Waits for the requests and jobs in progress, then ends the pool. */
   close: () => Promise<void>;
@@ -25,7 +25,6 @@ export async function startServer(
     );
   }, PURGE_INTERVAL_MS);
   const paymentJob = startPaymentJob(dependencies);
-  logger.info({ url: listener.url }, 'Listening');
 
   async function closeServer(): Promise<void> {
     clearInterval(purgeTimer);

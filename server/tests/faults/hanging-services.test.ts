@@ -43,7 +43,10 @@ async function sendHangingRequests({ staff, paymentId, transactionId }) {
 beforeAll(async () => {
   instance = await startProcess();
   const callers = await Promise.all(Array.from({ length: CALLER_COUNT }, createCaller));
-  responsesByCaller = await Promise.all(callers.map(sendHangingRequests));
+  const pendingCallers = callers.map(sendHangingRequests);
+  // The payment job repeats each capture, and would otherwise complete it before confirm responds.
+  stripeSimulator.injectFailure('captureIntent', 'hang_before');
+  responsesByCaller = await Promise.all(pendingCallers);
   stripeSimulator.injectFailure('retrieveIntent', 'hang_before');
 });
 
