@@ -7,7 +7,7 @@ export const DEV_PASSWORD = 'lapel-demo';
 
 export const TOKEN_PATH = '/membership-stand-in/token';
 
-export type MembershipFailure = 'hang' | 'server_error' | 'invalid_client' | 'html_page';
+type MembershipFailure = 'hang' | 'server_error' | 'invalid_client' | 'html_page';
 
 interface TokenRequest {
   authorization: string | undefined;

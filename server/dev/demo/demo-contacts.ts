@@ -12,7 +12,7 @@ import {
   pickItem,
 } from './sample-names.js';
 
-export interface DemoContact extends ContactFields {
+interface DemoContact extends ContactFields {
   id: string;
   membershipStatus: MembershipStatus;
   organizationContactId: string | null;

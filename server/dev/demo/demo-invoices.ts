@@ -10,7 +10,7 @@ import { pickItem } from './sample-names.js';
 const DUES_CENTS = [35_000, 111_850, 27_500, 60_000, 42_500];
 const TRANSACTION_COUNT = 12;
 
-export interface DemoInvoice {
+interface DemoInvoice {
   id: string;
   contactId: string;
   number: string;

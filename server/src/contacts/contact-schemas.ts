@@ -8,14 +8,14 @@ import {
   timestampSchema,
 } from '../http/field-schemas.js';
 
-export const membershipStatusSchema = z
+const membershipStatusSchema = z
   .enum(['active', 'lapsed', 'prospect', 'none'])
   .meta({ id: 'MembershipStatus' });
 
 /** The fields that staff edit. */
 export const contactFieldsSchema = z.object({
   firstName: createTextSchema(100),
-  // An organization's name is its last name, so the two limits are equal.
+  // An organization's name is its last name, so this limit equals that of company.
   lastName: createTextSchema(200),
   company: createNullableSchema(createTextSchema(200)),
   email: createNullableSchema(emailSchema),

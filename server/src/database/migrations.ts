@@ -3,7 +3,7 @@ import { runner } from 'node-pg-migrate';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations and returns their names. Concurrent callers wait their turn. */
+/** Applies the pending migrations and returns their names. A lock serializes concurrent calls. */
 export async function applyMigrations(databaseUrl: string): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,

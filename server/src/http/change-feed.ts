@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createValidationError } from './errors.js';
 import { idSchema } from './field-schemas.js';
 
-export const CHANGE_FEED_PAGE_SIZE = 500;
+const CHANGE_FEED_PAGE_SIZE = 500;
 
 /** The sort key of a feed. Commits are ordered by `updatedAt`, so no row appears before a cursor. */
 export interface FeedPosition {

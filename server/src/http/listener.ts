@@ -13,7 +13,7 @@ export interface ListenAddress {
   port: number;
 }
 
-export interface HttpListener {
+interface HttpListener {
   url: string;
   /** Refuses new connections, and gives requests in progress `gracePeriodMs` to finish. */
   close: (gracePeriodMs?: number) => Promise<void>;

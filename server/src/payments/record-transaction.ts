@@ -17,7 +17,7 @@ import {
   getTransaction,
   insertTransaction,
   markTransactionUnapplied,
-  raiseRefundedCents,
+  updateRefundedCents,
   type NewTransaction,
 } from './transaction-queries.js';
 
@@ -78,7 +78,7 @@ export async function recordRefund(
   refundedCents: number,
 ): Promise<void> {
   const { invoiceId } = await getTransaction(write.client, write.tenantId, transactionId);
-  await raiseRefundedCents(write, transactionId, refundedCents);
+  await updateRefundedCents(write, transactionId, refundedCents);
   if (invoiceId) {
     await recomputeInvoices(write, [invoiceId]);
   }

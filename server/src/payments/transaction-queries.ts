@@ -138,7 +138,7 @@ export async function markTransactionUnapplied(
 }
 
 /** `refundedCents` is cumulative, so a repeated or outdated value changes nothing. */
-export async function raiseRefundedCents(
+export async function updateRefundedCents(
   write: TenantWrite,
   transactionId: string,
   refundedCents: number,
