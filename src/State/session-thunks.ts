@@ -119,20 +119,24 @@ export function closeSession({ isExpired } = { isExpired: false }): AppThunk<Pro
 
 /**
  * Resumes the stored session without the network. iOS keeps the keychain when the app is deleted,
- * so tokens without a stored profile are not a session.
+ * so tokens without a stored profile are not a session. Resolves to false if the keychain or the
+ * database could not be read, in which case a later call may succeed.
  */
-export function restoreSession(): AppThunk<Promise<void>> {
+export function restoreSession(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, extra) => {
     try {
       const tokens = await readTokens(extra.services.keychain);
-      if (tokens !== null) {
+      if (tokens !== null && extra.session === null) {
         await dispatch(openSession(tokens, readProfile));
       }
+      return true;
     } catch (error) {
       console.warn('The stored session could not be restored', error);
-    }
-    if (extra.session === null) {
-      dispatch(sessionEnded({ isExpired: false }));
+      return false;
+    } finally {
+      if (extra.session === null) {
+        dispatch(sessionEnded({ isExpired: false }));
+      }
     }
   };
 }
@@ -147,6 +151,8 @@ export function signIn(credentials: Credentials): AppThunk<Promise<SignInFailure
       });
       const { accessToken, refreshToken, ...profile } = data;
       const tokens = { staffUserId: profile.staffUser.id, accessToken, refreshToken };
+      // A repeated `restoreSession` may have succeeded during the request.
+      await dispatch(closeSession());
       await dispatch(
         openSession(tokens, async database => {
           await saveProfile(database, profile);

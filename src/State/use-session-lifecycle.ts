@@ -9,10 +9,12 @@ export function useSessionLifecycle(): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    const restoration = dispatch(restoreSession());
+    let restoration = dispatch(restoreSession());
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         dispatch(requestSync());
+        // The keychain can fail temporarily, and signing in again would need a connection.
+        restoration = restoration.then(isComplete => isComplete || dispatch(restoreSession()));
       }
     });
     return () => {
