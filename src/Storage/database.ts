@@ -25,7 +25,7 @@ const TABLES_CLEARED_AT_SIGN_OUT = [
 ];
 
 const CONNECTION_PRAGMAS = [
-  // Android may have no temporary directory, which VACUUM and a large INSERT would otherwise need.
+  // SQLite finds no temporary directory on Android 12 and earlier, so VACUUM would fail.
   'temp_store = MEMORY',
   // A commit takes one fsync, where the default journal takes several.
   'journal_mode = WAL',

@@ -43,14 +43,6 @@ export function createSqlite(): Sqlite {
 }
 
 function openConnection(fileName: string): NitroSQLiteConnection {
-  const connection = openFile(fileName);
-  // SQLite finds no writable temporary directory on Android 12 and earlier, so a large sort or
-  // VACUUM would fail with "disk I/O error".
-  connection.execute('PRAGMA temp_store = MEMORY');
-  return connection;
-}
-
-function openFile(fileName: string): NitroSQLiteConnection {
   const options = { name: fileName, location: DATABASE_DIRECTORY };
   try {
     return open(options);
