@@ -51,3 +51,16 @@ export async function readContactRecord(
   const isDownloaded = download.completedAt !== null;
   return { contact, organization, invoices, notes, transactions, tasks, isDownloaded };
 }
+
+/** Returns the ids of the opened contacts whose cached invoices do not add up to their balance. */
+export async function listStaleRecordIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.execute<{ id: string }>(
+    `SELECT id FROM contacts
+     WHERE id IN (SELECT replace(name, 'contacts/', '') FROM downloads)
+       AND record ->> 'balanceCents' <> (
+         SELECT total((record ->> 'totalCents') - (record ->> 'paidCents')) FROM invoices
+         WHERE contact_id = contacts.id AND record ->> 'status' = 'open'
+       )`,
+  );
+  return rows.map(row => row.id);
+}

@@ -151,6 +151,40 @@ describe("a contact's history", () => {
     });
   });
 
+  test('is downloaded again by a sync that changes the balance', async () => {
+    const { phone, tenant, contact } = await startPhoneWithContact();
+    const invoice = tenant.addInvoice({ contactId: contact.id, totalCents: 10_000 });
+    await phone.openContact(contact.id);
+    tenant.updateInvoice(invoice.id, { paidCents: 10_000, status: 'paid' });
+
+    await phone.syncNow();
+
+    expect(await phone.readContactRecord(contact.id)).toMatchObject({
+      contact: { balanceCents: 0 },
+      invoices: [],
+    });
+  });
+
+  test('is not downloaded again by a sync that leaves the balance unchanged', async () => {
+    const { phone, tenant, contact } = await startPhoneWithContact();
+    tenant.addInvoice({ contactId: contact.id, totalCents: 10_000, paidCents: 4000 });
+    tenant.addInvoice({ contactId: contact.id, status: 'void' });
+    await phone.openContact(contact.id);
+
+    await phone.syncNow();
+
+    expect(phone.network.getRequests(/invoices$/)).toHaveLength(1);
+  });
+
+  test('is not downloaded by a sync before the contact is opened', async () => {
+    const { phone, tenant, contact } = await startPhoneWithContact();
+    tenant.addInvoice({ contactId: contact.id });
+
+    await phone.syncNow();
+
+    expect(phone.network.getRequests(/invoices$/)).toEqual([]);
+  });
+
   test('loses an invoice that an import moved to another contact', async () => {
     const { phone, tenant, contact } = await startPhoneWithContact();
     const invoice = tenant.addInvoice({ contactId: contact.id });

@@ -7,6 +7,7 @@ import {
   searchContacts,
 } from '../Api/generated';
 import { deleteUnlistedRecords } from '../Storage/cached-records';
+import { listStaleRecordIds } from '../Storage/contact-record';
 import { completeDownload } from '../Storage/downloads';
 import { listPendingActions } from '../Storage/pending-actions';
 import { saveRecords } from '../Storage/save-records';
@@ -14,16 +15,20 @@ import { cleanQuery } from '../Storage/search-text';
 import { storeRecords, type SyncContext, updateCache } from './cache-updates';
 import { downloadChangeFeed } from './change-feed';
 
-export function downloadContactChanges(
+/** Downloads the change feed, then the record of each opened contact whose balance has changed. */
+export async function downloadContactChanges(
   context: SyncContext,
   onProgress: (contactCount: number) => void,
 ): Promise<void> {
-  return downloadChangeFeed(context, {
+  await downloadChangeFeed(context, {
     name: 'contacts',
     table: 'contacts',
     fetchPage: query => listContactChanges({ client: context.client, query }),
     onProgress,
   });
+  for (const contactId of await listStaleRecordIds(context.database)) {
+    await downloadContactRecord(context, contactId);
+  }
 }
 
 /** Caches the server's matches for `query`, which merges them into the cached search results. */

@@ -2,6 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 
 import { type Event, listEvents, listRaffleDraws, listRegistrationChanges } from '../Api/generated';
+import { getDownloadState } from '../Storage/downloads';
 import { saveRecords } from '../Storage/save-records';
 import { deleteUnlistedEvents } from '../Storage/unlisted-events';
 import { storeRecords, type SyncContext, updateCache } from './cache-updates';
@@ -31,10 +32,14 @@ export async function downloadRaffleDraws(context: SyncContext, eventId: string)
   await storeRecords(context, { raffle_draws: data.items });
 }
 
-/** Downloads the event list, and what today's and tomorrow's events need to run offline. */
+/**
+ * Downloads the event list, and what today's and tomorrow's events need to run offline. A later
+ * event that was opened is included, because its counts come from its cached registrations.
+ */
 export async function downloadCurrentEvents(context: SyncContext): Promise<void> {
   for (const event of await downloadEvents(context)) {
-    if (isToday(event.startsAt) || isTomorrow(event.startsAt)) {
+    const { cursor } = await getDownloadState(context.database, `registrations/${event.id}`);
+    if (isToday(event.startsAt) || isTomorrow(event.startsAt) || cursor !== null) {
       await downloadRegistrations(context, event.id);
       await downloadRaffleDraws(context, event.id);
     }

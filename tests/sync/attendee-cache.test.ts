@@ -68,6 +68,18 @@ describe('counts', () => {
 
     expect(await readCounts(phone, event)).toEqual({ checkedInCount: 0, registeredCount: 1 });
   });
+
+  test('of a later event follow the server after it was opened once', async () => {
+    const tenant = createTestTenant();
+    const event = tenant.addEvent({ startsAt: new Date(Date.now() + WEEK_MS).toISOString() });
+    const { phone } = await startPhoneOnFakeBackend(tenant);
+    await downloadRegistrations(phone.session, event.id);
+    tenant.addRegistration({ eventId: event.id });
+
+    await phone.syncNow();
+
+    expect(await readCounts(phone, event)).toEqual({ checkedInCount: 0, registeredCount: 1 });
+  });
 });
 
 describe('search', () => {
