@@ -1,15 +1,10 @@
 import { cleanText } from '../Formatting/text';
 import { findCloseMatches } from '../Storage/close-matches';
 import { type ContactRecord, readContactRecord } from '../Storage/contact-record';
-import {
-  CONTACT_PAGE_SIZE,
-  type ContactCursor,
-  findContactByEmail,
-  FIRST_PAGE_CURSOR,
-  searchCachedContacts,
-} from '../Storage/contact-search';
+import { findContactByEmail, searchCachedContacts } from '../Storage/contact-search';
 import { type LocalContact, readContact } from '../Storage/contacts';
 import { completeDownload } from '../Storage/downloads';
+import { FIRST_PAGE_CURSOR, getNextCursor, type PageCursor } from '../Storage/page-cursor';
 import type { ContactFields } from '../Storage/pending-action';
 import { listRecentContacts, saveContactView } from '../Storage/recent-contacts';
 import { buildContactCreate, buildContactEdit, buildNote } from '../Sync/action-builders';
@@ -30,14 +25,9 @@ interface DuplicateLookup {
   excludedContactId?: string;
 }
 
-function getNextCursor(page: LocalContact[]): ContactCursor | undefined {
-  const lastContact = page[CONTACT_PAGE_SIZE - 1];
-  return lastContact && { searchText: lastContact.searchText, id: lastContact.id };
-}
-
 export const contactApi = cacheApi.injectEndpoints({
   endpoints: build => ({
-    searchContacts: build.infiniteQuery<LocalContact[], string, ContactCursor>({
+    searchContacts: build.infiniteQuery<LocalContact[], string, PageCursor>({
       infiniteQueryOptions: {
         initialPageParam: FIRST_PAGE_CURSOR,
         getNextPageParam: getNextCursor,

@@ -1,11 +1,10 @@
 import {
-  ATTENDEE_PAGE_SIZE,
-  type AttendeeCursor,
   type AttendeeSearch,
   findAttendeeByContact,
   searchAttendees,
 } from '../Storage/attendee-search';
 import { listLocalEvents, type LocalEvent, readEvent } from '../Storage/events';
+import { FIRST_PAGE_CURSOR, getNextCursor, type PageCursor } from '../Storage/page-cursor';
 import { type Raffle, type RaffleOptions, readRaffle } from '../Storage/raffle-draws';
 import type { Attendee } from '../Storage/registrations';
 import {
@@ -21,23 +20,19 @@ import { type DrawResult, drawWinner } from '../Sync/events/raffle';
 import { registerWalkUp, type WalkUpRequest } from '../Sync/events/walk-up';
 import { cacheApi, serverApi, withSession } from './base-apis';
 
-function getNextCursor(page: Attendee[]): AttendeeCursor | undefined {
-  return page[ATTENDEE_PAGE_SIZE - 1];
-}
-
-const eventQueryApi = cacheApi.injectEndpoints({
+export const eventQueryApi = cacheApi.injectEndpoints({
   endpoints: build => ({
     getEvents: build.query<LocalEvent[], void>({
-      queryFn: withSession(listLocalEvents),
+      queryFn: withSession(({ database }) => listLocalEvents(database)),
       providesTags: ['events', 'registrations'],
     }),
     getEvent: build.query<LocalEvent | null, string>({
-      queryFn: withSession(readEvent),
+      queryFn: withSession(({ database }, eventId) => readEvent(database, eventId)),
       providesTags: ['events', 'registrations'],
     }),
-    searchAttendees: build.infiniteQuery<Attendee[], AttendeeSearch, AttendeeCursor>({
+    searchAttendees: build.infiniteQuery<Attendee[], AttendeeSearch, PageCursor>({
       infiniteQueryOptions: {
-        initialPageParam: { searchText: '', id: '' },
+        initialPageParam: FIRST_PAGE_CURSOR,
         getNextPageParam: getNextCursor,
       },
       queryFn: withSession((session, { queryArg, pageParam }) =>
@@ -58,7 +53,7 @@ const eventQueryApi = cacheApi.injectEndpoints({
   }),
 });
 
-const eventMutationApi = serverApi.injectEndpoints({
+export const eventMutationApi = serverApi.injectEndpoints({
   endpoints: build => ({
     checkInByCode: build.mutation<CheckInResult, Scan>({
       queryFn: withSession(checkInByCode),

@@ -1,7 +1,5 @@
-import type { SqlExecutor } from '../Services/sqlite';
 import { deleteNotice, listNotices, type Notice } from '../Storage/notices';
-import { getActionStatus } from '../Storage/pending-action';
-import { listPendingActions } from '../Storage/pending-actions';
+import { getQueueCounts, type QueueCounts } from '../Storage/pending-actions';
 import {
   type ConflictResolution,
   discardAction,
@@ -12,19 +10,6 @@ import { updateCache } from '../Sync/cache-updates';
 import { cacheApi, withSession } from './base-apis';
 import { listActionSummaries, type PendingActionSummary } from './pending-action-summaries';
 
-interface QueueCounts {
-  pendingCount: number;
-  /** Flagged actions, conflicts and notices. */
-  attentionCount: number;
-}
-
-async function getQueueCounts(executor: SqlExecutor): Promise<QueueCounts> {
-  const actions = await listPendingActions(executor);
-  const notices = await listNotices(executor);
-  const stoppedActions = actions.filter(action => getActionStatus(action) !== 'waiting');
-  return { pendingCount: actions.length, attentionCount: stoppedActions.length + notices.length };
-}
-
 export const queueApi = cacheApi.injectEndpoints({
   endpoints: build => ({
     getQueueCounts: build.query<QueueCounts, void>({
@@ -34,6 +19,17 @@ export const queueApi = cacheApi.injectEndpoints({
     getPendingActions: build.query<PendingActionSummary[], void>({
       queryFn: withSession(({ database }) => listActionSummaries(database)),
       providesTags: ['pending_actions', 'contacts', 'tasks'],
+    }),
+    getConflictedEdit: build.query<PendingActionSummary | null, string>({
+      queryFn: withSession(async ({ database }, contactId) => {
+        const actions = await listActionSummaries(database);
+        return (
+          actions.find(action => action.status === 'conflict' && action.contactId === contactId) ??
+          null
+        );
+      }),
+      // Every change to an edit invalidates this tag, and a check-in does not.
+      providesTags: ['contacts'],
     }),
     getNotices: build.query<Notice[], void>({
       queryFn: withSession(({ database }) => listNotices(database)),
@@ -62,6 +58,7 @@ export const queueApi = cacheApi.injectEndpoints({
 export const {
   useGetQueueCountsQuery,
   useGetPendingActionsQuery,
+  useGetConflictedEditQuery,
   useGetNoticesQuery,
   useResolveConflictMutation,
   useRetryActionMutation,

@@ -1,65 +1,56 @@
 import type { SqlValue } from '../Services/sqlite';
-import { type Attendee, listPendingAttendees, type UserCache } from './registrations';
+import {
+  type Attendee,
+  getAttendeesById,
+  listPendingWalkUps,
+  type UserCache,
+} from './registrations';
+import { PAGE_SIZE, type PageCursor } from './page-cursor';
 import { splitSearchWords } from './search-text';
-
-export const ATTENDEE_PAGE_SIZE = 50;
 
 export interface AttendeeSearch {
   eventId: string;
   query: string;
 }
 
-/** The sort key of the last attendee on the previous page. */
-export type AttendeeCursor = Pick<Attendee, 'searchText' | 'id'>;
-
 /**
- * Runs `sql` over `attendees (id, status, search_text, record)`: the event's cached registrations,
- * with those that have pending actions replaced.
+ * Returns the first page, by name, of the event's cached registrations and pending walk-ups that
+ * satisfy `condition`. It sees a registration without its pending check-ins and undos.
  */
-export async function queryAttendees<Row>(
-  cache: UserCache,
-  eventId: string,
-  sql: string,
-  parameters: SqlValue[],
-): Promise<Row[]> {
-  const pendingJson = JSON.stringify(await listPendingAttendees(cache, [eventId]));
-  // The casts give both arms one column affinity, which lets SQLite page through the index.
-  return cache.database.execute<Row>(
-    `WITH attendees AS (
-       SELECT id, status, search_text, record FROM registrations
-       WHERE event_id = ? AND id NOT IN (SELECT value ->> 'id' FROM json_each(?))
-       UNION ALL
-       SELECT CAST(value ->> 'id' AS TEXT), CAST(value ->> 'status' AS TEXT),
-              CAST(value ->> 'searchText' AS TEXT), CAST(value AS TEXT)
-       FROM json_each(?)
-     ) ${sql}`,
-    [eventId, pendingJson, pendingJson, ...parameters],
-  );
-}
-
 async function selectAttendees(
   cache: UserCache,
   eventId: string,
-  clauses: string,
+  condition: string,
   parameters: SqlValue[],
 ): Promise<Attendee[]> {
-  const sql = `SELECT search_text, id, record FROM attendees ${clauses}`;
-  const rows = await queryAttendees<{ record: string }>(cache, eventId, sql, parameters);
-  return rows.map(row => JSON.parse(row.record) as Attendee);
+  const walkUps = await listPendingWalkUps(cache, eventId);
+  // UNION drops a pending walk-up that has also been downloaded.
+  const rows = await cache.database.execute<{ id: string }>(
+    `SELECT search_text, id FROM registrations WHERE event_id = ? AND ${condition}
+     UNION
+     SELECT search_text, id FROM (
+       SELECT value ->> 'searchText' AS search_text, value ->> 'id' AS id, value AS record
+       FROM json_each(?)
+     ) WHERE ${condition}
+     ORDER BY search_text, id LIMIT ${PAGE_SIZE}`,
+    [eventId, ...parameters, JSON.stringify(walkUps), ...parameters],
+  );
+  const registrationIds = rows.map(row => row.id);
+  const attendeesById = await getAttendeesById(cache, registrationIds);
+  return registrationIds.flatMap(id => attendeesById.get(id) ?? []);
 }
 
 /** Returns one page, by name, of the attendees whose name or company matches `query`. */
 export function searchAttendees(
   cache: UserCache,
   { eventId, query }: AttendeeSearch,
-  cursor: AttendeeCursor,
+  cursor: PageCursor,
 ): Promise<Attendee[]> {
   const words = splitSearchWords(query);
   return selectAttendees(
     cache,
     eventId,
-    `WHERE (search_text, id) > (?, ?) ${'AND instr(search_text, ?) '.repeat(words.length)}
-     ORDER BY search_text, id LIMIT ${ATTENDEE_PAGE_SIZE}`,
+    `(search_text, id) > (?, ?) ${'AND instr(search_text, ?) '.repeat(words.length)}`,
     [cursor.searchText, cursor.id, ...words],
   );
 }
@@ -73,7 +64,7 @@ export async function findAttendeeByContact(
   const [attendee] = await selectAttendees(
     cache,
     eventId,
-    `WHERE status <> 'cancelled' AND record ->> 'contactId' = ? LIMIT 1`,
+    `record ->> 'contactId' = ? AND record ->> 'status' <> 'cancelled'`,
     [contactId],
   );
   return attendee ?? null;

@@ -1,14 +1,8 @@
 import type { SqlExecutor, SqlValue } from '../Services/sqlite';
 import { selectRecords } from './cached-records';
 import { listPendingContacts, type LocalContact } from './contacts';
+import { FIRST_PAGE_CURSOR, PAGE_SIZE } from './page-cursor';
 import { normalizeText, splitSearchWords } from './search-text';
-
-export const CONTACT_PAGE_SIZE = 50;
-
-/** The sort key of the last contact on the previous page. */
-export type ContactCursor = Pick<LocalContact, 'searchText' | 'id'>;
-
-export const FIRST_PAGE_CURSOR: ContactCursor = { searchText: '', id: '' };
 
 /** The word's offset from 1, or 0. Unlike LIKE, instr has no wildcard characters to escape. */
 export const CONTAINS_WORD = 'instr(search_text, ?)';
@@ -66,7 +60,7 @@ export async function searchCachedContacts(
       parameters: [...words, cursor.searchText, cursor.id],
     },
     order: NAME_ORDER,
-    limit: CONTACT_PAGE_SIZE,
+    limit: PAGE_SIZE,
   });
 }
 

@@ -1,6 +1,6 @@
-import type { Event, RegistrationStatus } from '../Api/generated';
+import type { Event } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
-import { type Attendee, listPendingAttendees, type UserCache } from './registrations';
+import { ATTENDEE_ACTIONS } from './attendee-actions';
 
 /** An event whose counts include the pending actions. */
 export interface LocalEvent extends Event {
@@ -8,83 +8,65 @@ export interface LocalEvent extends Event {
   isDownloaded: boolean;
 }
 
-interface StatusCount {
-  eventId: string;
-  status: RegistrationStatus;
-  cachedCount: number;
-  /** The part of `cachedCount` that pending attendees replace. */
-  replacedCount: number;
+interface EventRow {
+  record: string;
+  completedAt: string | null;
+  cachedCheckedInCount: number;
+  cachedRegisteredCount: number;
+  /** Negative if more check-ins are undone than made. */
+  pendingCheckedInCount: number;
+  pendingRegisteredCount: number;
 }
 
-/** Reads both counts in one statement, so that no download can commit between them. */
-function selectStatusCounts(
-  database: SqlExecutor,
-  pendingAttendees: Attendee[],
-): Promise<StatusCount[]> {
-  // CROSS JOIN fixes the join order: one lookup by id for each pending attendee.
-  return database.execute<StatusCount>(
-    `SELECT event_id AS eventId, status, row_count AS cachedCount, (
-       SELECT count(*) FROM json_each(?) CROSS JOIN registrations ON registrations.id = value
-       WHERE registrations.event_id = counts.event_id AND registrations.status = counts.status
-     ) AS replacedCount
-     FROM registration_counts AS counts`,
-    [JSON.stringify(pendingAttendees.map(attendee => attendee.id))],
-  );
-}
+const CACHED_COUNTS = `(
+  SELECT event_id,
+    sum(iif(status = 'checked_in', row_count, 0)) AS checked_in_count,
+    sum(iif(status IN ('registered', 'checked_in'), row_count, 0)) AS registered_count
+  FROM registration_counts GROUP BY event_id
+)`;
+
+const PENDING_COUNTS = `(
+  SELECT event_id,
+    sum(new_status = 'checked_in') - sum(cached_status IS 'checked_in') AS checked_in_count,
+    sum(cached_status IS NULL) AS registered_count
+  FROM ${ATTENDEE_ACTIONS} WHERE is_effective GROUP BY event_id
+)`;
 
 /** Counts the cached registrations once they are complete, and until then uses the server's counts. */
-function applyCounts(
-  event: LocalEvent,
-  statusCounts: StatusCount[],
-  pendingAttendees: Attendee[],
-): LocalEvent {
-  function countStatuses(statuses: RegistrationStatus[], serverCount: number): number {
-    function isCounted({ eventId, status }: StatusCount | Attendee): boolean {
-      return eventId === event.id && statuses.includes(status);
-    }
-    const rows = statusCounts.filter(isCounted);
-    const cachedCount = rows.reduce((sum, row) => sum + row.cachedCount, 0);
-    const replacedCount = rows.reduce((sum, row) => sum + row.replacedCount, 0);
-    const pendingCount = pendingAttendees.filter(isCounted).length;
-    return (event.isDownloaded ? cachedCount : serverCount) - replacedCount + pendingCount;
-  }
-
+function buildLocalEvent(row: EventRow): LocalEvent {
+  const event = JSON.parse(row.record) as Event;
+  const isDownloaded = row.completedAt !== null;
+  const checkedInCount = isDownloaded ? row.cachedCheckedInCount : event.checkedInCount;
+  const registeredCount = isDownloaded ? row.cachedRegisteredCount : event.registeredCount;
   return {
     ...event,
-    checkedInCount: countStatuses(['checked_in'], event.checkedInCount),
-    registeredCount: countStatuses(['registered', 'checked_in'], event.registeredCount),
+    isDownloaded,
+    checkedInCount: checkedInCount + row.pendingCheckedInCount,
+    registeredCount: registeredCount + row.pendingRegisteredCount,
   };
 }
 
-/** Returns the event `eventId`, or every event if it is null, by start time. */
-async function selectEvents(cache: UserCache, eventId: string | null): Promise<LocalEvent[]> {
-  const rows = await cache.database.execute<{
-    id: string;
-    record: string;
-    completedAt: string | null;
-  }>(
-    `SELECT id, record, completed_at AS completedAt
-     FROM events LEFT JOIN downloads ON downloads.name = 'registrations/' || id
-     WHERE id = coalesce(?, id)
+/** Returns the events by start time. One statement reads all counts, so no write can come between. */
+export async function listLocalEvents(executor: SqlExecutor): Promise<LocalEvent[]> {
+  const rows = await executor.execute<EventRow>(
+    `SELECT record, completed_at AS completedAt,
+       coalesce(cached.checked_in_count, 0) AS cachedCheckedInCount,
+       coalesce(cached.registered_count, 0) AS cachedRegisteredCount,
+       coalesce(pending.checked_in_count, 0) AS pendingCheckedInCount,
+       coalesce(pending.registered_count, 0) AS pendingRegisteredCount
+     FROM events
+     LEFT JOIN downloads ON downloads.name = 'registrations/' || id
+     LEFT JOIN ${CACHED_COUNTS} AS cached ON cached.event_id = id
+     LEFT JOIN ${PENDING_COUNTS} AS pending ON pending.event_id = id
      ORDER BY starts_at, id`,
-    [eventId],
   );
-  const pendingAttendees = await listPendingAttendees(
-    cache,
-    rows.map(row => row.id),
-  );
-  const statusCounts = await selectStatusCounts(cache.database, pendingAttendees);
-  return rows.map(row => {
-    const event = { ...(JSON.parse(row.record) as Event), isDownloaded: row.completedAt !== null };
-    return applyCounts(event, statusCounts, pendingAttendees);
-  });
+  return rows.map(buildLocalEvent);
 }
 
-export function listLocalEvents(cache: UserCache): Promise<LocalEvent[]> {
-  return selectEvents(cache, null);
-}
-
-export async function readEvent(cache: UserCache, eventId: string): Promise<LocalEvent | null> {
-  const [event] = await selectEvents(cache, eventId);
-  return event ?? null;
+export async function readEvent(
+  executor: SqlExecutor,
+  eventId: string,
+): Promise<LocalEvent | null> {
+  const events = await listLocalEvents(executor);
+  return events.find(event => event.id === eventId) ?? null;
 }

@@ -107,9 +107,15 @@ export const MIGRATIONS: string[][] = [
     `CREATE TABLE pending_actions (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       id TEXT NOT NULL UNIQUE,
+      status TEXT NOT NULL,
       kind TEXT NOT NULL AS (record ->> 'kind') STORED,
+      event_id TEXT AS (record ->> '$.payload.eventId') STORED,
+      -- The registration that the action writes. A draw only refers to one.
+      registration_id TEXT
+        AS (iif(kind = 'raffleDraw', NULL, record ->> '$.payload.registrationId')) STORED,
       record TEXT NOT NULL
     )`,
+    'CREATE INDEX pending_actions_registration_index ON pending_actions (registration_id)',
 
     `CREATE TABLE notices (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -119,7 +125,7 @@ export const MIGRATIONS: string[][] = [
 
     `CREATE TABLE unfinished_payments (
       id TEXT PRIMARY KEY,
-      data TEXT NOT NULL
+      record TEXT NOT NULL
     )`,
 
     `CREATE TABLE remembered_reader (

@@ -1,5 +1,5 @@
 import type { RaffleDraw } from '../Api/generated';
-import { queryAttendees } from './attendee-search';
+import { ATTENDEE_ACTIONS } from './attendee-actions';
 import { selectRecords } from './cached-records';
 import { listPendingActions } from './pending-actions';
 import { type Attendee, getAttendeesById, type UserCache } from './registrations';
@@ -54,34 +54,24 @@ async function listWinners(cache: UserCache, eventId: string): Promise<RaffleWin
   });
 }
 
-/** Selects `columns` from the attendees who are eligible for the next draw. */
-async function selectEntrants<Row>(
+/** Returns the registration ids of the attendees who can win the next draw. */
+export async function listEligibleIds(
   cache: UserCache,
   { eventId, excludePreviousWinners }: RaffleOptions,
-  columns: string,
-): Promise<Row[]> {
+): Promise<string[]> {
   const excludedDraws = excludePreviousWinners ? await listDraws(cache, eventId) : [];
-  return queryAttendees<Row>(
-    cache,
-    eventId,
-    `SELECT ${columns} FROM attendees
-     WHERE status = 'checked_in' AND id NOT IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(excludedDraws.map(draw => draw.registrationId))],
+  const changedIds = `SELECT registration_id FROM ${ATTENDEE_ACTIONS} WHERE event_id = ? AND is_effective`;
+  const rows = await cache.database.execute<{ id: string }>(
+    `SELECT id FROM registrations WHERE event_id = ? AND status = 'checked_in'
+     UNION ${changedIds} AND new_status = 'checked_in'
+     EXCEPT ${changedIds} AND new_status = 'registered'
+     EXCEPT SELECT value FROM json_each(?)`,
+    [eventId, eventId, eventId, JSON.stringify(excludedDraws.map(draw => draw.registrationId))],
   );
-}
-
-export function listRaffleEntrants(
-  cache: UserCache,
-  options: RaffleOptions,
-): Promise<RaffleEntrant[]> {
-  return selectEntrants(
-    cache,
-    options,
-    "id, record ->> 'name' AS name, record ->> 'company' AS company",
-  );
+  return rows.map(row => row.id);
 }
 
 export async function readRaffle(cache: UserCache, options: RaffleOptions): Promise<Raffle> {
-  const [row] = await selectEntrants<{ rowCount: number }>(cache, options, 'count(*) AS rowCount');
-  return { eligibleCount: row?.rowCount ?? 0, winners: await listWinners(cache, options.eventId) };
+  const eligibleIds = await listEligibleIds(cache, options);
+  return { eligibleCount: eligibleIds.length, winners: await listWinners(cache, options.eventId) };
 }

@@ -1,7 +1,9 @@
 import type { Registration, StaffUser } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
+import { ATTENDEE_ACTIONS, type AttendeeAction } from './attendee-actions';
 import { selectRecords } from './cached-records';
 import type { PendingAction } from './pending-action';
+import { listPendingActions } from './pending-actions';
 import { buildRegistrationSearchText } from './search-text';
 
 /** A registration with the pending actions applied. */
@@ -17,7 +19,6 @@ export interface UserCache {
   staffUser: StaffUser;
 }
 
-type AttendeeAction = PendingAction<'checkIn' | 'checkInUndo' | 'walkUp'>;
 type CheckInFields = Pick<
   Attendee,
   'status' | 'checkInId' | 'checkedInAt' | 'checkedInBy' | 'checkedInByName'
@@ -31,15 +32,19 @@ const NOT_CHECKED_IN: CheckInFields = {
   checkedInByName: null,
 };
 
+/** Returns the values that the server will store if it accepts `action`. */
 function buildCheckInFields(
-  checkInId: string,
-  checkedInAt: string,
+  { kind, payload, createdAt }: AttendeeAction,
   staffUser: StaffUser,
 ): CheckInFields {
+  if (kind === 'checkInUndo') {
+    return NOT_CHECKED_IN;
+  }
   return {
     status: 'checked_in',
-    checkInId,
-    checkedInAt,
+    // The server uses a free walk-up's registration id as its `checkInId`.
+    checkInId: kind === 'walkUp' ? payload.registrationId : payload.checkInId,
+    checkedInAt: createdAt,
     checkedInBy: staffUser.id,
     checkedInByName: staffUser.displayName,
   };
@@ -49,8 +54,7 @@ function buildWalkUpAttendee(action: PendingAction<'walkUp'>, staffUser: StaffUs
   const { eventId, registrationId, fields } = action.payload;
   return {
     ...fields,
-    // The server uses a free walk-up's registration id as its `checkInId`.
-    ...buildCheckInFields(registrationId, action.createdAt, staffUser),
+    ...buildCheckInFields(action, staffUser),
     id: registrationId,
     eventId,
     walkUp: true,
@@ -58,83 +62,43 @@ function buildWalkUpAttendee(action: PendingAction<'walkUp'>, staffUser: StaffUs
   };
 }
 
-/** Applies `action` as the server will: an action that it would refuse or ignore changes nothing. */
-function applyAction(
-  attendee: Attendee | undefined,
-  action: AttendeeAction,
-  staffUser: StaffUser,
-): Attendee | undefined {
-  switch (action.kind) {
-    case 'walkUp':
-      return attendee ?? buildWalkUpAttendee(action, staffUser);
-    case 'checkIn':
-      return attendee?.status === 'registered'
-        ? {
-            ...attendee,
-            ...buildCheckInFields(action.payload.checkInId, action.createdAt, staffUser),
-          }
-        : attendee;
-    case 'checkInUndo':
-      return attendee?.checkInId === action.payload.checkInId
-        ? { ...attendee, ...NOT_CHECKED_IN }
-        : attendee;
-  }
-}
-
-function selectActions(
-  database: SqlExecutor,
-  payloadField: 'eventId' | 'registrationId',
-  ids: string[],
-): Promise<AttendeeAction[]> {
-  return selectRecords(
-    database,
-    'pending_actions',
-    `WHERE kind IN ('checkIn', 'checkInUndo', 'walkUp')
-       AND record ->> '$.payload.${payloadField}' IN (SELECT value FROM json_each(?))
-     ORDER BY sequence`,
-    [JSON.stringify(ids)],
-  );
-}
-
-async function readWithActions(
+export async function getAttendeesById(
   { database, staffUser }: UserCache,
   registrationIds: string[],
-  actions: AttendeeAction[],
 ): Promise<Map<string, Attendee>> {
+  const parameters = [JSON.stringify(registrationIds)];
+  const actionRows = await database.execute<{ record: string; isEffective: 0 | 1 }>(
+    `SELECT record, is_effective AS isEffective FROM ${ATTENDEE_ACTIONS}
+     WHERE registration_id IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
+    parameters,
+  );
   const cachedAttendees = await selectRecords<Attendee>(
     database,
     'registrations',
     'WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(registrationIds)],
+    parameters,
   );
   const attendeesById = new Map(cachedAttendees.map(attendee => [attendee.id, attendee]));
-  for (const action of actions) {
-    const attendee = applyAction(
-      attendeesById.get(action.payload.registrationId),
-      action,
-      staffUser,
-    );
-    if (attendee) {
-      attendeesById.set(attendee.id, { ...attendee, isPending: true });
+  for (const { record, isEffective } of actionRows) {
+    const action = JSON.parse(record) as AttendeeAction;
+    let attendee = attendeesById.get(action.payload.registrationId);
+    if (action.kind === 'walkUp') {
+      attendee ??= buildWalkUpAttendee(action, staffUser);
+    }
+    if (attendee !== undefined) {
+      const changes = isEffective ? buildCheckInFields(action, staffUser) : {};
+      attendeesById.set(attendee.id, { ...attendee, ...changes, isPending: true });
     }
   }
   return attendeesById;
 }
 
-export async function getAttendeesById(
-  cache: UserCache,
-  registrationIds: string[],
-): Promise<Map<string, Attendee>> {
-  const actions = await selectActions(cache.database, 'registrationId', registrationIds);
-  return readWithActions(cache, registrationIds, actions);
-}
-
-export async function readAttendee(
-  cache: UserCache,
-  registrationId: string,
-): Promise<Attendee | null> {
-  const attendeesById = await getAttendeesById(cache, [registrationId]);
-  return attendeesById.get(registrationId) ?? null;
+export async function getAttendee(cache: UserCache, registrationId: string): Promise<Attendee> {
+  const attendee = (await getAttendeesById(cache, [registrationId])).get(registrationId);
+  if (attendee === undefined) {
+    throw new Error(`Registration ${registrationId} is not in the cache`);
+  }
+  return attendee;
 }
 
 export async function findAttendeeByCode(
@@ -146,18 +110,18 @@ export async function findAttendeeByCode(
     'SELECT id FROM registrations WHERE event_id = ? AND qr_code = ?',
     [eventId, qrCode],
   );
-  return row ? readAttendee(cache, row.id) : null;
+  return row ? getAttendee(cache, row.id) : null;
 }
 
-/** Returns the attendees of `eventIds` that a pending action creates or changes. */
-export async function listPendingAttendees(
-  cache: UserCache,
-  eventIds: string[],
+/** Returns the event's queued walk-ups, without their later actions. */
+export async function listPendingWalkUps(
+  { database, staffUser }: UserCache,
+  eventId: string,
 ): Promise<Attendee[]> {
-  const actions = await selectActions(cache.database, 'eventId', eventIds);
-  const registrationIds = actions.map(action => action.payload.registrationId);
-  const attendeesById = await readWithActions(cache, registrationIds, actions);
-  return [...attendeesById.values()];
+  const actions = await listPendingActions(database, ['walkUp']);
+  return actions
+    .filter(action => action.payload.eventId === eventId)
+    .map(action => buildWalkUpAttendee(action, staffUser));
 }
 
 export async function hasCachedPayment(

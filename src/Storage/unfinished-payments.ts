@@ -1,5 +1,6 @@
 import type { PaymentMethod } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
+import { selectRecords } from './cached-records';
 
 export interface PaymentLinks {
   contactId?: string;
@@ -28,17 +29,14 @@ export async function saveUnfinishedPayment(
   executor: SqlExecutor,
   payment: UnfinishedPayment,
 ): Promise<void> {
-  await executor.execute('INSERT OR REPLACE INTO unfinished_payments (id, data) VALUES (?, ?)', [
+  await executor.execute('REPLACE INTO unfinished_payments (id, record) VALUES (?, ?)', [
     payment.id,
     JSON.stringify(payment),
   ]);
 }
 
-export async function listUnfinishedPayments(executor: SqlExecutor): Promise<UnfinishedPayment[]> {
-  const rows = await executor.execute<{ data: string }>(
-    'SELECT data FROM unfinished_payments ORDER BY rowid',
-  );
-  return rows.map(row => JSON.parse(row.data) as UnfinishedPayment);
+export function listUnfinishedPayments(executor: SqlExecutor): Promise<UnfinishedPayment[]> {
+  return selectRecords(executor, 'unfinished_payments', 'ORDER BY rowid');
 }
 
 export async function deleteUnfinishedPayment(executor: SqlExecutor, id: string): Promise<void> {

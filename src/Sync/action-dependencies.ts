@@ -53,11 +53,24 @@ export function getAffectedTables(action: ActionInput): ObservedTable[] {
   return ['pending_actions', getTarget(action).table];
 }
 
-/** Returns whether both write one record, or `action` refers to one that `earlierAction` creates. */
-export function dependsOnAction(action: ActionInput, earlierAction: ActionInput): boolean {
-  const { recordId, referencedId } = getTarget(action);
-  const earlier = getTarget(earlierAction);
-  return recordId === earlier.recordId || (earlier.isCreate && referencedId === earlier.recordId);
+/** The actions that a replay has not completed. Later actions that depend on one must wait. */
+export class BlockedActions {
+  private readonly writtenIds = new Set<string>();
+  private readonly createdIds = new Set<string>();
+
+  addAction(action: ActionInput): void {
+    const { recordId, isCreate } = getTarget(action);
+    this.writtenIds.add(recordId);
+    if (isCreate) {
+      this.createdIds.add(recordId);
+    }
+  }
+
+  /** Returns whether one of them writes the record of `action`, or creates one that it refers to. */
+  blocksAction(action: ActionInput): boolean {
+    const { recordId, referencedId } = getTarget(action);
+    return this.writtenIds.has(recordId) || (!!referencedId && this.createdIds.has(referencedId));
+  }
 }
 
 /** Returns the actions in `queue` that can never succeed without the record that `action` creates. */
@@ -65,11 +78,19 @@ export function findDependentActions(
   action: PendingAction,
   queue: PendingAction[],
 ): PendingAction[] {
-  const chain = [action];
+  if (!getTarget(action).isCreate) {
+    return [];
+  }
+  const creations = new BlockedActions();
+  creations.addAction(action);
+  const dependentActions: PendingAction[] = [];
   for (const candidate of queue.slice(queue.findIndex(({ id }) => id === action.id) + 1)) {
-    if (chain.some(earlier => getTarget(earlier).isCreate && dependsOnAction(candidate, earlier))) {
-      chain.push(candidate);
+    if (creations.blocksAction(candidate)) {
+      dependentActions.push(candidate);
+      if (getTarget(candidate).isCreate) {
+        creations.addAction(candidate);
+      }
     }
   }
-  return chain.slice(1);
+  return dependentActions;
 }

@@ -1,4 +1,5 @@
 import { createTestTenant } from '../../tests/support/fake-tenant';
+import { buildEventWalkUp, startPhoneAtEvent } from '../../tests/sync/event-phones';
 import { startPhoneOnFakeBackend } from '../../tests/sync/simulated-phone';
 import { buildCheckIn } from './action-builders';
 
@@ -46,4 +47,15 @@ test("a 409 without the API's error body does not clear a check-in", async () =>
   await phone.reconnectNetwork();
 
   expect(await phone.readPendingActions()).toMatchObject([{ kind: 'checkIn' }]);
+});
+
+test('a free walk-up whose ticket was priced before the upload leaves a notice', async () => {
+  const { phone, event } = await startPhoneAtEvent([]);
+  phone.network.setCondition('offline');
+  await phone.session.queue.enqueue(buildEventWalkUp(event));
+  event.ticketTypes[0].priceCents = 2500;
+
+  await phone.reconnectNetwork();
+
+  expect(await phone.readNotices()).toMatchObject([{ code: 'payment_required' }]);
 });

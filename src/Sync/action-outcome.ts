@@ -1,5 +1,5 @@
 import type { ApiClient } from '../Api/client';
-import { classifyFailure, type Failure, isTransientFailure } from '../Api/failure';
+import { classifyFailure, type Failure } from '../Api/failure';
 import type { CheckInConflict, Contact, EditConflict } from '../Api/generated';
 import type { SqlExecutor } from '../Services/sqlite';
 import type { ObservedTable } from '../Storage/database';
@@ -15,6 +15,15 @@ export type ActionOutcome =
   | ({ status: 'refused' } & CheckInRefusal)
   | { status: 'conflict'; contact: Contact; conflicts: FieldConflict[] }
   | { status: 'failed'; failure: Failure };
+
+function interpretResponse(action: PendingAction, records: RecordsByTable): ActionOutcome {
+  const registration = records.registrations?.[0];
+  // An import gave the ticket a price after the phone had admitted the walk-up as free.
+  if (action.kind === 'walkUp' && registration?.status === 'pending_payment') {
+    return { status: 'refused', code: 'payment_required', registration };
+  }
+  return { status: 'applied', records };
+}
 
 function interpretFailure(action: PendingAction, failure: Failure): ActionOutcome {
   if (failure.kind !== 'response' || failure.status !== 409 || failure.code === null) {
@@ -38,7 +47,7 @@ function interpretFailure(action: PendingAction, failure: Failure): ActionOutcom
 /** Sends `action`. An edit with a stale version but no conflicting field is resent at once. */
 export async function sendAction(client: ApiClient, action: PendingAction): Promise<ActionOutcome> {
   try {
-    return { status: 'applied', records: await sendActionRequest(client, action) };
+    return interpretResponse(action, await sendActionRequest(client, action));
   } catch (error) {
     const outcome = interpretFailure(action, classifyFailure(error));
     if (
@@ -51,12 +60,6 @@ export async function sendAction(client: ApiClient, action: PendingAction): Prom
     }
     return outcome;
   }
-}
-
-export function getTransientFailure(outcome: ActionOutcome): Failure | null {
-  return outcome.status === 'failed' && isTransientFailure(outcome.failure)
-    ? outcome.failure
-    : null;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { checkInById, undoCheckIn } from '../../src/Sync/events/check-in';
 import { createTestTenant } from '../support/fake-tenant';
 import {
+  CHECK_IN_ROUTE,
   freezeTimers,
   getValueAfter,
   readCounts,
@@ -8,7 +9,6 @@ import {
   startPhoneAtEvent,
 } from './event-phones';
 
-const CHECK_IN_ROUTE = /^POST .*check-in$/;
 const FEED_ROUTE = /^GET .*registrations$/;
 const ADMITTED = { kind: 'admitted' };
 

@@ -1,12 +1,16 @@
 import * as Api from '../../src/Api/generated';
 import { searchAttendees } from '../../src/Storage/attendee-search';
 import { readEvent } from '../../src/Storage/events';
+import { FIRST_PAGE_CURSOR } from '../../src/Storage/page-cursor';
+import { buildWalkUp } from '../../src/Sync/action-builders';
 import { checkInByCode } from '../../src/Sync/events/check-in';
 import { createTestTenant } from '../support/fake-tenant';
 import type { EventFields } from '../support/record-factories';
 import { createServerPhone } from '../support/server-phone';
 import { createServerTenant } from '../support/server-tenant';
 import { type SimulatedPhone, startPhone, startPhoneOnFakeBackend } from './simulated-phone';
+
+export const CHECK_IN_ROUTE = /^POST .*check-in$/;
 
 /** Stops the app's clock and timers, so that a slow machine cannot miss a decision timeout. */
 export function freezeTimers() {
@@ -52,12 +56,23 @@ export async function startServerPhonesAtEvent(
   };
 }
 
+/** Returns a walk-up action for the event's first ticket type. */
+export function buildEventWalkUp(event: Api.Event) {
+  return buildWalkUp(event.id, {
+    name: 'Nora Bailey',
+    company: 'Bailey Law',
+    email: '',
+    contactId: null,
+    ticketTypeId: event.ticketTypes[0].id,
+  });
+}
+
 export function scanCode(phone: SimulatedPhone, event: Api.Event, code: string) {
   return checkInByCode(phone.session, { eventId: event.id, code });
 }
 
 export async function readCounts(phone: SimulatedPhone, event: Api.Event) {
-  const { checkedInCount, registeredCount } = await readEvent(phone.session, event.id);
+  const { checkedInCount, registeredCount } = await readEvent(phone.session.database, event.id);
   return { checkedInCount, registeredCount };
 }
 
@@ -65,7 +80,7 @@ export function readAttendeePage(
   phone: SimulatedPhone,
   event: Api.Event,
   query = '',
-  cursor = { searchText: '', id: '' },
+  cursor = FIRST_PAGE_CURSOR,
 ) {
   return searchAttendees(phone.session, { eventId: event.id, query }, cursor);
 }

@@ -1,9 +1,9 @@
 import { createTransaction } from '../../src/Api/generated';
-import { buildWalkUp } from '../../src/Sync/action-builders';
 import { storeRecords } from '../../src/Sync/cache-updates';
 import { getWalkUpResult, undoCheckIn } from '../../src/Sync/events/check-in';
 import { registerWalkUp } from '../../src/Sync/events/walk-up';
 import {
+  buildEventWalkUp,
   freezeTimers,
   readAttendeePage,
   readCounts,
@@ -15,13 +15,7 @@ beforeEach(freezeTimers);
 /** Starts a phone at an event whose only ticket costs `priceCents`, and builds a walk-up for it. */
 async function prepareWalkUp(priceCents) {
   const setup = await startServerPhonesAtEvent([], { ticketTypes: [{ priceCents }] });
-  const action = buildWalkUp(setup.event.id, {
-    name: 'Nora Bailey',
-    company: 'Bailey Law',
-    email: '',
-    contactId: null,
-    ticketTypeId: setup.event.ticketTypes[0].id,
-  });
+  const action = buildEventWalkUp(setup.event);
   const { registrationId } = action.payload;
   return { ...setup, registrationId, request: { action, priceCents } };
 }

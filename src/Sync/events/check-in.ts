@@ -3,8 +3,8 @@ import { listMembershipAlerts, type MembershipAlert } from '../../Storage/member
 import {
   type Attendee,
   findAttendeeByCode,
+  getAttendee,
   hasCachedPayment,
-  readAttendee,
 } from '../../Storage/registrations';
 import { buildCheckIn, buildCheckInUndo } from '../action-builders';
 import { downloadRegistrations } from '../event-downloads';
@@ -33,14 +33,6 @@ export type CheckInResult = AttendeeResult | UnknownCodeResult;
 export interface Scan {
   eventId: string;
   code: string;
-}
-
-async function getAttendee(session: EventSession, registrationId: string): Promise<Attendee> {
-  const attendee = await readAttendee(session, registrationId);
-  if (attendee === null) {
-    throw new Error(`Registration ${registrationId} is not in the cache`);
-  }
-  return attendee;
 }
 
 /** Resolves to whether the download completed within `DECISION_TIMEOUT_MS`. */

@@ -1,10 +1,11 @@
 import { classifyFailure } from '../../Api/failure';
 import { createRaffleDraw, type NewRaffleDraw } from '../../Api/generated';
 import {
-  listRaffleEntrants,
+  listEligibleIds,
   type RaffleEntrant,
   type RaffleOptions,
 } from '../../Storage/raffle-draws';
+import { getAttendee } from '../../Storage/registrations';
 import { buildRaffleDraw } from '../action-builders';
 import { storeRecords } from '../cache-updates';
 import { downloadRaffleDraws, downloadRegistrations } from '../event-downloads';
@@ -58,15 +59,17 @@ export async function drawWinner(
   for (;;) {
     const sync = syncEvent(session, options.eventId);
     const isSynced = (await reachability.waitForResponse(sync, RAFFLE_TIMEOUT_MS)) !== null;
-    const entrants = (await listRaffleEntrants(session, options)).filter(
-      entrant => !rejectedIds.has(entrant.id),
+    const eligibleIds = (await listEligibleIds(session, options)).filter(
+      id => !rejectedIds.has(id),
     );
-    const winner = entrants.length > 0 ? entrants[selectRandomIndex(entrants.length)] : undefined;
-    if (winner === undefined) {
+    const winnerId =
+      eligibleIds.length > 0 ? eligibleIds[selectRandomIndex(eligibleIds.length)] : undefined;
+    if (winnerId === undefined) {
       return null;
     }
 
-    const action = buildRaffleDraw({ ...winner, eventId: options.eventId });
+    const winner = await getAttendee(session, winnerId);
+    const action = buildRaffleDraw(winner);
     const { drawId } = action.payload;
     const draw = { ...options, id: drawId, registrationId: winner.id };
     const outcome = isSynced
