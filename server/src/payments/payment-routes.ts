@@ -1,9 +1,11 @@
 import type Stripe from 'stripe';
 import { z } from 'zod';
+import { runTenantWrite } from '../database/tenant-write.js';
 import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { idParamsSchema } from '../http/field-schemas.js';
 import { defineOperation, type Operation } from '../http/operation.js';
+import { insertCancellation } from './cancellation-queries.js';
 import { findPayment, type PaymentRow } from './payment-queries.js';
 import { buildPaymentResponse } from './payment-response.js';
 import {
@@ -121,9 +123,12 @@ export const paymentOperations: Operation[] = [
       response: paymentSchema,
       errors: ['processor_not_configured'],
     },
-    ({ params, caller }, dependencies) =>
-      advancePayment(dependencies, caller.tenantId, params.id, payment =>
+    async ({ params: { id }, caller: { tenantId } }, dependencies) => {
+      // A 404 tells the phone that nothing was recorded, so a delayed create must be refused.
+      await runTenantWrite(dependencies.pool, tenantId, write => insertCancellation(write, id));
+      return advancePayment(dependencies, tenantId, id, payment =>
         cancelPayment(dependencies, payment),
-      ),
+      );
+    },
   ),
 ];

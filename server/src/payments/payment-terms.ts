@@ -4,6 +4,7 @@ import type { TenantWrite } from '../database/tenant-write.js';
 import { ApiError, createValidationError } from '../http/errors.js';
 import { getInvoice } from '../invoices/invoice-queries.js';
 import { getTenant } from '../tenants/tenant-queries.js';
+import { hasCancellation } from './cancellation-queries.js';
 import { findPayableRefusal } from './payable-check.js';
 import type { PaymentTerms } from './payment-queries.js';
 import type { PaymentRequest } from './payment-schemas.js';
@@ -31,6 +32,9 @@ export async function validateTerms(
   write: TenantWrite,
   request: PaymentRequest,
 ): Promise<PaymentTerms> {
+  if (request.id && (await hasCancellation(write, request.id))) {
+    throw new ApiError('duplicate_id', `id ${request.id} belongs to a canceled payment`);
+  }
   await assertContactExists(write, request.contactId);
   const defaults = await validateLink(write, request);
   const terms = {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { captureIntent } from '../../dev/stripe-simulator/payment-intents.js';
+import { countRows } from '../support/factories.js';
 import { setUpTestServer, signInToNewTenant } from '../support/test-server.js';
 import {
   cancelPayment,
@@ -9,6 +11,8 @@ import {
   createCapturingPayment,
   createSucceededPayment,
   getIntent,
+  postIntent,
+  postTransaction,
   startPayment,
   sumCapturedCents,
   updateRow,
@@ -113,4 +117,27 @@ test('prevents a capture by a confirm that has already retrieved the authorizati
 
   expect(await confirmation).toMatchObject({ status: 'failed' });
   expect(sumCapturedCents(server, staff)).toBe(0);
+});
+
+test.each([
+  ['a cash payment', postTransaction, 'transactions'],
+  ['a card payment', postIntent, 'payments'],
+])('refuses %s that arrives after its cancellation', async (_description, postPayment, table) => {
+  const id = randomUUID();
+  await staff.api.post(`/payments/${id}/cancel`).expect(404);
+
+  const response = await postPayment(staff, { id });
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'duplicate_id' } });
+  expect(await countRows(staff, table)).toBe(0);
+});
+
+test("ignores another tenant's cancellation of the same id", async () => {
+  const id = randomUUID();
+  const otherStaff = await signInToNewTenant(server);
+  await otherStaff.api.post(`/payments/${id}/cancel`).expect(404);
+
+  const response = await postTransaction(staff, { id });
+
+  expect(response.status).toBe(201);
 });
