@@ -1,4 +1,3 @@
-import express from 'express';
 import { z } from 'zod';
 
 export const databaseUrlSchema = z
@@ -12,10 +11,27 @@ export const encryptionKeySchema = z
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxyListSchema = z
+  .string()
+  .refine(
+    list => list.split(',').every(address => proxyAddressSchema.safeParse(address.trim()).success),
+    'Expected a hop count, or a list of IP addresses and subnets',
+  );
+
 /** Express reads a number as a hop count, and a string as a list of addresses or subnets. */
-const trustProxySchema = z
-  .union([z.string().regex(/^\d+$/).transform(Number), z.stringbool(), z.string()])
-  .refine(isValidTrustProxy, 'Expected a hop count, or a list of IP addresses and subnets');
+const trustProxySchema = z.union([
+  z.string().regex(/^\d+$/).transform(Number),
+  z.stringbool(),
+  proxyListSchema,
+]);
 
 export const serverEnvironmentSchema = z
   .object({
@@ -46,13 +62,4 @@ export function parseEnvironment<Variables>(
     throw new Error(lines.join('\n'));
   }
   return result.data;
-}
-
-function isValidTrustProxy(value: unknown): boolean {
-  try {
-    express().set('trust proxy', value);
-    return true;
-  } catch {
-    return false;
-  }
 }

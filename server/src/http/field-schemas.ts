@@ -15,7 +15,7 @@ const PHONE_PATTERN = /^\D*(\d\D*){7,15}$/;
  */
 function cleanText(text: string): string {
   return text
-    .replace(/(?!\s)\p{Control}/gu, '')
+    .replace(/[^\P{Control}\s]/gu, '')
     .replace(/\p{Surrogate}/gu, '\uFFFD')
     .trim();
 }
