@@ -42,6 +42,7 @@ describe('in a sample roster', () => {
     ['o’neil', ["Pat O'Neil", 'Sam O’Neil']],
     ['oneil', ["Pat O'Neil", 'Sam O’Neil']],
     ['ruiz ana', ['Ana Ruiz']],
+    ['ruiz, ana', ['Ana Ruiz']],
     ['ana bright', ['Ana Ruiz']],
     ['  ana   ruiz ', ['Ana Ruiz']],
     ['ana wright', []],

@@ -63,7 +63,7 @@ export function buildSearchText(contact: SearchableFields): string {
 /** Returns the words of `query`. A contact matches if each is a substring of its search text. */
 export function parseSearchWords(query: string): string[] {
   return normalizeText(query)
-    .split(/\s+/)
+    .split(/,?\s+/)
     .map(word => (/^[+(]*\d[\d().-]*$/.test(word) ? normalizePhone(word) : word))
     .filter(word => word !== '');
 }
