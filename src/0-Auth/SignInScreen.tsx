@@ -88,7 +88,7 @@ function Brand(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.page, paddingHorizontal: 32 },
-  brand: { alignItems: 'center', marginBottom: spacing.gap },
+  brand: { alignItems: 'center', marginHorizontal: -spacing.page, marginBottom: spacing.gap },
   name: { ...textPresets.screenTitle, fontSize: 52 },
   tagline: {
     ...textPresets.cardTitle,

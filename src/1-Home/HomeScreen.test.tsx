@@ -8,6 +8,9 @@ import {
   pressButton,
   submitCredentials,
 } from '../../tests/support/screen-actions';
+import * as eventQueries from '../Storage/events';
+
+afterEach(() => jest.restoreAllMocks());
 
 function createTenantWithEvent(localStartTime: string) {
   const tenant = createTestTenant();
@@ -54,6 +57,19 @@ test('does not claim an empty day when the events failed to download', async () 
   expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
 });
 
+test('reports unreadable events above the tasks that it could read', async () => {
+  const tenant = createTestTenant();
+  tenant.addTask();
+
+  await renderApp({
+    tenant,
+    configurePhone: () =>
+      jest.spyOn(eventQueries, 'listLocalEvents').mockRejectedValue(new Error('disk I/O error')),
+  });
+
+  expect(await screen.findByText("Lapel couldn't load part of this page.")).toBeOnTheScreen();
+});
+
 test('lists open tasks and omits done tasks', async () => {
   const tenant = createTestTenant();
   tenant.addTask({ title: 'Drop off the decal' });
@@ -63,6 +79,18 @@ test('lists open tasks and omits done tasks', async () => {
 
   expect(await screen.findByText('Drop off the decal')).toBeOnTheScreen();
   expect(screen.queryByText('Order ribbon')).not.toBeOnTheScreen();
+});
+
+test('lists only the three tasks that are due first', async () => {
+  const tenant = createTestTenant();
+  for (const day of [14, 11, 13, 12]) {
+    tenant.addTask({ dueDate: `2027-01-${day}` });
+  }
+
+  await renderApp({ tenant });
+
+  const dueTexts = (await screen.findAllByText(/^Due /)).map(text => text.props.children);
+  expect(dueTexts).toEqual(['Due Jan 11', 'Due Jan 12', 'Due Jan 13']);
 });
 
 test('opens the task list from "See all"', async () => {

@@ -7,12 +7,13 @@ import { ButtonRow } from '../Components/ButtonRow';
 import { ContactCard } from '../Components/ContactCard';
 import { EventCard } from '../Components/EventCard';
 import { Screen } from '../Components/Screen';
-import { EmptyState, ErrorState, FirstSyncState, LoadingState } from '../Components/screen-states';
+import { ErrorState, LoadingState, SyncedEmptyState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { TaskCard } from '../Components/TaskCard';
 import { useToday } from '../Components/use-today';
-import { formatLongDate, toLocalDate } from '../Formatting/dates';
+import { WarningCard } from '../Components/WarningCard';
+import { formatLongDate, getStartDate } from '../Formatting/dates';
 import { joinDetails } from '../Formatting/text';
 import type { TabStackScreenProps } from '../route-params';
 import { useGetRecentContactsQuery } from '../State/contact-endpoints';
@@ -25,13 +26,13 @@ import { useGetTasksQuery } from '../State/task-endpoints';
 import { useSetTaskDone } from '../State/use-set-task-done';
 import { spacing, textPresets } from '../theme';
 
-const MAX_TASK_COUNT = 5;
+const MAX_TASK_COUNT = 3;
 
 export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactElement {
   const today = useToday();
   const tenant = useAppSelector(selectTenant);
-  const { lastSyncedAt, isSyncing } = useAppSelector(selectSyncStatus);
-  const hasSynced = lastSyncedAt !== null;
+  const syncStatus = useAppSelector(selectSyncStatus);
+  const hasSynced = syncStatus.lastSyncedAt !== null;
   const events = useGetEventsQuery();
   const tasks = useGetTasksQuery();
   const recentContacts = useGetRecentContactsQuery();
@@ -69,7 +70,7 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
     const eventSection = createSection({
       key: 'events',
       title: "Today's events",
-      items: (events.data ?? []).filter(event => toLocalDate(new Date(event.startsAt)) === today),
+      items: (events.data ?? []).filter(event => getStartDate(event) === today),
       emptyText: hasOtherRows && hasSynced && events.isSuccess ? 'No events today' : undefined,
       renderItem: event => (
         <EventCard
@@ -98,20 +99,24 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
     ? { label: 'Quick sale', onPress: () => navigation.navigate('PaymentAmount', { kind: 'sale' }) }
     : undefined;
   const hasRows = sections.some(section => section.length > 0);
+  const queries = [events, tasks, recentContacts];
+  const hasReadFailed = queries.some(query => query.isError);
+
+  function retryQueries(): void {
+    queries.forEach(query => void query.refetch());
+  }
 
   function renderEmptyState(): ReactElement {
-    const queries = [events, tasks, recentContacts];
-    if (queries.some(query => query.isError)) {
-      return <ErrorState onRetry={() => queries.forEach(query => void query.refetch())} />;
+    if (hasReadFailed) {
+      return <ErrorState onRetry={retryQueries} />;
     }
     if (queries.some(query => query.isLoading)) {
       return <LoadingState />;
     }
-    if (!hasSynced) {
-      return <FirstSyncState isSyncing={isSyncing} onRetry={() => void syncNow()} />;
-    }
     return (
-      <EmptyState
+      <SyncedEmptyState
+        syncStatus={syncStatus}
+        onSync={syncNow}
         icon="calendar-blank-outline"
         title="No events today"
         message="Met someone new? Add them while you remember."
@@ -133,6 +138,12 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
                 <Button {...newContact} kind="outline" icon="account-plus" />
                 {quickSale && <Button {...quickSale} kind="outline" icon="contactless-payment" />}
               </ButtonRow>
+            )}
+            {hasRows && hasReadFailed && (
+              <WarningCard
+                message="Lapel couldn't load part of this page."
+                action={{ label: 'Try again', onPress: retryQueries }}
+              />
             )}
           </View>
         }

@@ -46,6 +46,40 @@ test('lists notes newest first', async () => {
   expect(bodies).toEqual(['Newer visit', 'Older visit']);
 });
 
+describe('with seven notes', () => {
+  beforeEach(() => {
+    for (let index = 0; index < 7; index++) {
+      tenant.addNote({ contactId, body: 'Visit' });
+    }
+  });
+
+  test('lists five', async () => {
+    await renderRecord();
+
+    expect(await screen.findAllByText('Visit')).toHaveLength(5);
+  });
+
+  test('lists all of them on request', async () => {
+    await renderRecord();
+
+    await pressButton('Show 2 older notes');
+
+    expect(screen.getAllByText('Visit')).toHaveLength(7);
+  });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('gives a past task with done %s %i "Overdue" chip', async (done, chipCount) => {
+  tenant.addTask({ contactId, dueDate: '2027-01-07', done });
+
+  await renderRecord();
+
+  await screen.findByText('Due yesterday');
+  expect(screen.queryAllByText('Overdue')).toHaveLength(chipCount);
+});
+
 test('lists linked transactions', async () => {
   tenant.addTransaction({ contactId, description: 'Window decal' });
 

@@ -4,7 +4,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ConflictSheet } from '../Components/ConflictSheet';
 import { IconButton } from '../Components/IconButton';
 import { Screen } from '../Components/Screen';
-import { FirstSyncState, QueryFallback } from '../Components/screen-states';
+import { NotDownloadedState, QueryFallback } from '../Components/screen-states';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { formatContactName } from '../Formatting/names';
 import type { TabStackScreenProps } from '../route-params';
@@ -45,7 +45,10 @@ export function ContactDetailScreen({
     return (
       <Screen title="Contact" onBack={() => navigation.goBack()}>
         {record === null ? (
-          <FirstSyncState isSyncing={!hasDownloadFailed} onRetry={() => void downloadRecord()} />
+          <NotDownloadedState
+            isDownloading={!hasDownloadFailed}
+            onRetry={() => void downloadRecord()}
+          />
         ) : (
           <QueryFallback query={recordQuery} />
         )}
@@ -80,7 +83,6 @@ interface RecordListProps {
 }
 
 function RecordList({ record, hasDownloadFailed, onRefresh }: RecordListProps): ReactElement {
-  const isFocused = useIsFocused();
   const [isComposingNote, setIsComposingNote] = useState(false);
   const onAddNote = useCallback(() => setIsComposingNote(true), []);
   const sections = useHistorySections({ record, hasDownloadFailed, onAddNote });
@@ -90,28 +92,6 @@ function RecordList({ record, hasDownloadFailed, onRefresh }: RecordListProps): 
   );
   const [postponedEditId, setPostponedEditId] = useState<string>();
   const [resolveConflict] = useResolveConflictMutation();
-
-  /** iOS cannot present a sheet while another closes, so a waiting conflict is also postponed. */
-  function closeSheet(): void {
-    setIsComposingNote(false);
-    setPostponedEditId(conflictedEdit?.id);
-  }
-
-  function renderSheet(): ReactElement | null {
-    if (isComposingNote) {
-      return <NoteComposerSheet contactId={record.contact.id} onClose={closeSheet} />;
-    }
-    if (isFocused && conflictedEdit && conflictedEdit.id !== postponedEditId) {
-      return (
-        <ConflictSheet
-          edit={conflictedEdit}
-          onResolve={resolution => resolveConflict(resolution).unwrap()}
-          onClose={closeSheet}
-        />
-      );
-    }
-    return null;
-  }
 
   return (
     <>
@@ -125,7 +105,19 @@ function RecordList({ record, hasDownloadFailed, onRefresh }: RecordListProps): 
         }
         onRefresh={onRefresh}
       />
-      {renderSheet()}
+      {isComposingNote && (
+        <NoteComposerSheet
+          contactId={record.contact.id}
+          onClose={() => setIsComposingNote(false)}
+        />
+      )}
+      {conflictedEdit && conflictedEdit.id !== postponedEditId && (
+        <ConflictSheet
+          edit={conflictedEdit}
+          onResolve={resolution => resolveConflict(resolution).unwrap()}
+          onClose={() => setPostponedEditId(conflictedEdit.id)}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestTenant } from '../../tests/support/fake-tenant';
 import { advanceTime, renderApp } from '../../tests/support/render-app';
-import { fillField, openTab, pressButton } from '../../tests/support/screen-actions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  submitCredentials,
+} from '../../tests/support/screen-actions';
 
 async function renderSearch(tenant = createTestTenant()) {
   tenant.addContact({ company: 'Bright Bakery', membershipStatus: 'lapsed' });
@@ -19,6 +24,24 @@ test('lists a contact with its company and status for an empty query', async () 
   expect(screen.getByRole('button', { name: 'Ana Ruiz' })).toHaveTextContent(
     /Bright Bakery.*Lapsed/,
   );
+});
+
+test('shows an empty state without contacts', async () => {
+  await renderApp();
+
+  await openTab('Contacts');
+
+  expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
+});
+
+test('does not claim an empty list when the contacts failed to download', async () => {
+  const { phone, tenant } = await renderApp({ isSignedIn: false });
+  phone.network.injectFault('GET /contacts/changes', 'drop-request', Infinity);
+  await submitCredentials(tenant.credentials);
+
+  await openTab('Contacts');
+
+  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
 });
 
 test('queries the server only after 300 ms without a keystroke', async () => {

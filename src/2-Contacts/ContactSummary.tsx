@@ -10,7 +10,7 @@ import type { TabStackScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
 import { selectTenant } from '../State/session-slice';
 import type { ContactRecord } from '../Storage/contact-record';
-import { palette, spacing, textPresets, typefaces } from '../theme';
+import { palette, spacing, textPresets, typefaces, MAX_HEADLINE_SCALE } from '../theme';
 import { BalanceCard, OrganizationCard } from './contact-cards';
 import { ContactLinkButtons } from './ContactLinkButtons';
 import { InlineFieldsCard } from './InlineFieldsCard';
@@ -35,7 +35,11 @@ export function ContactSummary({ record, onReviewConflict }: ContactSummaryProps
   return (
     <View style={styles.summary}>
       <View style={styles.membership}>
-        {company ? <Text style={styles.company}>{company}</Text> : null}
+        {company ? (
+          <Text maxFontSizeMultiplier={MAX_HEADLINE_SCALE} style={styles.company}>
+            {company}
+          </Text>
+        ) : null}
         <MembershipChip status={contact.membershipStatus} />
       </View>
       {onReviewConflict && (
@@ -84,5 +88,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.inset,
     rowGap: spacing.tight,
   },
-  company: { ...textPresets.cardTitle, fontFamily: typefaces.serif, textAlign: 'center' },
+  company: {
+    ...textPresets.cardTitle,
+    maxWidth: '100%',
+    fontFamily: typefaces.serif,
+    textAlign: 'center',
+  },
 });

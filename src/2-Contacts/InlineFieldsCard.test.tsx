@@ -112,6 +112,6 @@ describe('when a colleague changed the same field', () => {
 
     await pressButton('Your edit needs attention');
 
-    expect(screen.getByText('Which phone number?')).toBeOnTheScreen();
+    expect(await screen.findByText('Which phone number?')).toBeOnTheScreen();
   });
 });

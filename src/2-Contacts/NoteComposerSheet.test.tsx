@@ -50,11 +50,11 @@ test('marks a note until it has synced', async () => {
   const { phone } = await renderComposer('Wants a decal');
   act(() => phone.network.setCondition('offline'));
   await pressButton('Save');
-  expect(await screen.findByText('Not synced')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
 
   act(() => phone.network.setCondition('online'));
 
-  await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
 });
 
 test('keeps the text when SQLite cannot store the note', async () => {

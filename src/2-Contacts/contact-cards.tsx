@@ -100,7 +100,9 @@ export function NoteCard({ note }: { note: LocalNote }): ReactElement {
       <Text selectable style={textPresets.body}>
         {note.body}
       </Text>
-      <SplitRow trailing={note.isPending && <Chip label="Not synced" color={palette.warning} />}>
+      <SplitRow
+        trailing={note.isPending && <Chip label="Waiting to sync" color={palette.warning} />}
+      >
         <Text style={textPresets.detail}>
           {joinDetails(note.authorName, formatDayAndTime(note.createdAt))}
         </Text>

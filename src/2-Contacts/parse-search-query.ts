@@ -1,11 +1,8 @@
+import { capitalizeWords } from '../Formatting/names';
 import { cleanText } from '../Formatting/text';
 import type { ContactValues } from './contact-fields';
 
 const PHONE_QUERY_PATTERN = /^[\d\s()+.-]+$/;
-
-function capitalizeWord(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
 
 /** Returns the contact fields that `query` most likely holds: an email, a phone or a name. */
 export function parseSearchQuery(query: string): Partial<ContactValues> {
@@ -16,6 +13,6 @@ export function parseSearchQuery(query: string): Partial<ContactValues> {
   if (PHONE_QUERY_PATTERN.test(text)) {
     return { phone: text };
   }
-  const [firstName, ...otherWords] = text.split(/\s+/).map(capitalizeWord);
+  const [firstName, ...otherWords] = capitalizeWords(text).split(/\s+/);
   return { firstName, lastName: otherWords.join(' ') };
 }

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { createSection, type ListSection } from '../Components/SectionedList/list-sections';
 import { TaskCard } from '../Components/TaskCard';
+import { TextButton } from '../Components/TextButton';
 import { TransactionCard } from '../Components/TransactionCard';
 import { useToday } from '../Components/use-today';
+import { formatCount } from '../Formatting/text';
 import type { TabStackScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
 import { selectTenant } from '../State/session-slice';
 import { useSetTaskDone } from '../State/use-set-task-done';
 import type { ContactRecord } from '../Storage/contact-record';
 import { NoteCard } from './contact-cards';
+
+/** Older notes start collapsed, so that the tasks and payments below them stay within reach. */
+const RECENT_NOTE_COUNT = 5;
 
 interface HistoryOptions {
   record: ContactRecord;
@@ -28,8 +33,11 @@ export function useHistorySections({
   const arePaymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled;
   const today = useToday();
   const setTaskDone = useSetTaskDone();
+  const [showsAllNotes, setShowsAllNotes] = useState(false);
 
   return useMemo(() => {
+    const notes = showsAllNotes ? record.notes : record.notes.slice(0, RECENT_NOTE_COUNT);
+    const hiddenNoteCount = record.notes.length - notes.length;
     const notDownloadedText = hasDownloadFailed
       ? 'Connect to see earlier notes, invoices and payments.'
       : 'Loading…';
@@ -38,10 +46,20 @@ export function useHistorySections({
         key: 'notes',
         title: 'Notes',
         action: { label: 'Add note', onPress: onAddNote },
-        items: record.notes,
+        items: notes,
         emptyText: 'No notes yet',
         footerText: record.isDownloaded ? undefined : notDownloadedText,
         renderItem: note => <NoteCard note={note} />,
+      }),
+      createSection({
+        key: 'olderNotes',
+        items: hiddenNoteCount > 0 ? [{ id: 'button' }] : [],
+        renderItem: () => (
+          <TextButton
+            label={`Show ${formatCount(hiddenNoteCount, 'older note')}`}
+            onPress={() => setShowsAllNotes(true)}
+          />
+        ),
       }),
       createSection({
         key: 'tasks',
@@ -76,5 +94,14 @@ export function useHistorySections({
         ),
       }),
     ];
-  }, [record, hasDownloadFailed, onAddNote, arePaymentsEnabled, today, navigation, setTaskDone]);
+  }, [
+    record,
+    showsAllNotes,
+    hasDownloadFailed,
+    onAddNote,
+    arePaymentsEnabled,
+    today,
+    navigation,
+    setTaskDone,
+  ]);
 }

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getResultCard, OFFLINE, openCheckIn } from '../../tests/support/event-actions';
+import { showKeyboard } from '../../tests/support/keyboard';
 import { advanceTime } from '../../tests/support/render-app';
 import { fillField, openTab, pressButton } from '../../tests/support/screen-actions';
 import * as rowCard from '../Components/RowCard';
@@ -24,12 +24,6 @@ async function listRenderedRows(action) {
   return [...new Set(rowContentSpy.mock.calls.map(([props]) => props.title))];
 }
 
-function showKeyboard() {
-  const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
-  act(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
-}
-
 function buildGuests(guestCount) {
   return Array.from({ length: guestCount }, (_, index) => ({
     name: `Guest ${10_000 + index}`,
@@ -48,8 +42,6 @@ async function scrollToOffsets(...offsets) {
     await advanceTime(500);
   }
 }
-
-afterEach(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 
 test('checks in with one press while the keyboard hides the camera', async () => {
   await openCheckIn(ACME_ATTENDEES);
@@ -80,10 +72,10 @@ test('marks an offline check-in as waiting to sync', async () => {
   );
 });
 
-test('starts a walk-up from a search without matches', async () => {
+test('starts a walk-up with the capitalized text of a search without matches', async () => {
   await openCheckIn(ACME_ATTENDEES);
 
-  await fillField('Search attendees', 'Nora Bailey');
+  await fillField('Search attendees', 'nora bailey');
   await pressButton('Register a walk-up');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Nora Bailey');
@@ -104,7 +96,7 @@ test("asks for a connection when a later event's attendees are not cached", asyn
 test('loads the next page when the end is reached during a refetch', async () => {
   const { tenant, registrations } = await openCheckIn(buildGuests(100));
   const readSpy = jest
-    .spyOn(registrationQueries, 'listPendingAttendees')
+    .spyOn(registrationQueries, 'listPendingWalkUps')
     .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 2000, [])));
   tenant.updateRegistration(registrations[99].id, { status: 'checked_in' });
   await advanceTime(5000);

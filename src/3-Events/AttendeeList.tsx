@@ -4,6 +4,7 @@ import { EmptyState, LoadingState, QueryFallback } from '../Components/screen-st
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SearchPill } from '../Components/SectionedList/SearchPill';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
+import { capitalizeWords } from '../Formatting/names';
 import { cleanText } from '../Formatting/text';
 import { useSearchAttendeesInfiniteQuery } from '../State/event-endpoints';
 import { useLoadNextPage } from '../State/use-load-next-page';
@@ -60,7 +61,7 @@ export const AttendeeList = memo(function AttendeeList({
     return (
       <EmptyState
         title={query === '' ? 'No one has registered' : 'No matches'}
-        action={{ label: 'Register a walk-up', onPress: () => onWalkUp(query) }}
+        action={{ label: 'Register a walk-up', onPress: () => onWalkUp(capitalizeWords(query)) }}
       />
     );
   }

@@ -24,7 +24,7 @@ describe.each([
     status: 'registered',
     color: palette.success,
     haptic: 'success',
-    announcement: 'Marcus Lee checked in. Acme Tool · Member ticket',
+    announcement: 'Marcus Lee checked\u00A0in. Acme Tool · Member ticket',
   },
   {
     status: 'checked_in',
@@ -241,4 +241,16 @@ describe('an offline check-in that the server refuses', () => {
 
     expect(await getResultCard().findByText('Registration cancelled')).toBeVisible();
   });
+});
+
+test('warns that an event starts on a later day', async () => {
+  await openCheckIn([], { eventFields: { startsAt: new Date(2027, 0, 14, 12).toISOString() } });
+
+  expect(screen.getByText("This event isn't until Jan 14.")).toBeVisible();
+});
+
+test('does not warn about an event that starts later today', async () => {
+  await openCheckIn([], { eventFields: { startsAt: new Date(2027, 0, 8, 23).toISOString() } });
+
+  expect(screen.queryByText(/^This event isn't until/)).toBeNull();
 });

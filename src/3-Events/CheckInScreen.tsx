@@ -4,20 +4,24 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../Components/IconButton';
 import { Screen } from '../Components/Screen';
+import type { LabeledAction } from '../Components/TextButton';
 import { useIsKeyboardVisible } from '../Components/use-is-keyboard-visible';
 import { useKeepAwake } from '../Components/use-keep-awake';
+import { useOpenSettingsAction } from '../Components/use-open-settings-action';
+import { useToday } from '../Components/use-today';
+import { WarningCard } from '../Components/WarningCard';
+import { formatDate, getStartDate } from '../Formatting/dates';
 import type { TabStackScreenProps } from '../route-params';
-import { useServices } from '../Services/app-services';
 import { useAppSelector } from '../State/hooks';
 import { selectTenant } from '../State/session-slice';
 import type { LocalEvent } from '../Storage/events';
 import type { ResultAttendee } from '../Sync/events/check-in';
 import { spacing } from '../theme';
 import { AttendeeList } from './AttendeeList';
-import { CheckInCounter, MessageCard } from './event-cards';
+import { CheckInCounter } from './event-cards';
 import { EventLoader } from './EventLoader';
 import { RefusalNotice } from './RefusalNotice';
-import { type ResultAction, ResultCard } from './ResultCard';
+import { ResultCard } from './ResultCard';
 import { ScannerPanel } from './ScannerPanel';
 import { useCamera } from './use-camera';
 import { type LatestResult, useCheckIn } from './use-check-in';
@@ -39,9 +43,10 @@ function CheckInView({
   route,
 }: CheckInScreenProps & { event: LocalEvent }): ReactElement {
   const { eventId, walkUpId } = route.params;
-  const { permissions } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const paymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled ?? false;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const today = useToday();
   const camera = useCamera();
   const [latestResult, actions] = useCheckIn(event);
   useKeepAwake();
@@ -73,7 +78,7 @@ function CheckInView({
     [eventId, navigation],
   );
 
-  function getResultAction({ attendee, message, source }: LatestResult): ResultAction | null {
+  function getResultAction({ attendee, message, source }: LatestResult): LabeledAction | null {
     // A ticket that is scanned twice is no reason to undo its first use.
     const isDuplicateScan = message.tone === 'duplicate' && source === 'scan';
     if (attendee?.status === 'checked_in' && !isDuplicateScan) {
@@ -109,6 +114,12 @@ function CheckInView({
       {!isKeyboardVisible && (
         <ScrollView {...PANEL_PROPS}>
           <CheckInCounter event={event} onWalkUp={openWalkUp} />
+          {getStartDate(event) > today && (
+            <WarningCard
+              icon="calendar-alert"
+              message={`This event isn't until ${formatDate(event.startsAt)}.`}
+            />
+          )}
           {hasScanner && (
             <ScannerPanel
               hasPermission={camera.status === 'ready'}
@@ -119,14 +130,14 @@ function CheckInView({
           )}
           <RefusalNotice eventId={eventId} onReview={() => navigation.navigate('Sync')} />
           {camera.status === 'denied' && (
-            <MessageCard
+            <WarningCard
               icon="camera-off-outline"
               message="Allow camera access to scan tickets, or search below."
-              action={{ label: 'Open Settings', onPress: () => void permissions.openSettings() }}
+              action={openSettingsAction}
             />
           )}
           {camera.status === 'unavailable' && (
-            <MessageCard
+            <WarningCard
               icon="camera-off-outline"
               message="The camera isn't available. Search below instead."
               action={{ label: 'Try again', onPress: camera.retryCamera }}

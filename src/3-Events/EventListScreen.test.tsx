@@ -14,12 +14,14 @@ test('groups events by their local start date', async () => {
 
   await openTab('Events');
 
-  const texts = await screen.findAllByText(/^(Today|Upcoming|Gala|Mixer|Breakfast)$/);
+  const texts = await screen.findAllByText(/^(Today|Upcoming|Yesterday|Gala|Mixer|Breakfast)$/);
   expect(texts.map(text => text.props.children)).toEqual([
     'Today',
     'Mixer',
     'Upcoming',
     'Breakfast',
+    'Yesterday',
+    'Gala',
   ]);
 });
 

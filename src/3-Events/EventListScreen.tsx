@@ -1,28 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import type { Event } from '../Api/generated';
 import { EventCard } from '../Components/EventCard';
 import { Screen } from '../Components/Screen';
-import { EmptyState, FirstSyncState, QueryFallback } from '../Components/screen-states';
+import { QueryFallback, SyncedEmptyState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { useToday } from '../Components/use-today';
-import { toLocalDate } from '../Formatting/dates';
+import { toLocalDate, getStartDate } from '../Formatting/dates';
 import type { TabStackScreenProps } from '../route-params';
 import { useDownloadEventsQuery, useSyncNowMutation } from '../State/download-endpoints';
 import { useGetEventsQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
 import { selectSyncStatus } from '../State/sync-slice';
 
-function getStartDate(event: Event): string {
-  return toLocalDate(parseISO(event.startsAt));
-}
-
 export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>): ReactElement {
   const today = useToday();
-  const { lastSyncedAt, isSyncing } = useAppSelector(selectSyncStatus);
+  const syncStatus = useAppSelector(selectSyncStatus);
   const eventsQuery = useGetEventsQuery();
   const events = eventsQuery.data;
   const [syncNow] = useSyncNowMutation();
@@ -35,7 +32,9 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
   );
 
   const sections = useMemo(() => {
-    const currentEvents = (events ?? []).filter(event => getStartDate(event) >= today);
+    // An evening event can run past midnight, with its raffle still to draw.
+    const yesterday = toLocalDate(subDays(parseISO(today), 1));
+    const currentEvents = (events ?? []).filter(event => getStartDate(event) >= yesterday);
     if (currentEvents.length === 0) {
       return [];
     }
@@ -56,6 +55,12 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
         items: currentEvents.filter(event => getStartDate(event) > today),
         renderItem,
       }),
+      createSection({
+        key: 'yesterday',
+        title: 'Yesterday',
+        items: currentEvents.filter(event => getStartDate(event) === yesterday),
+        renderItem,
+      }),
     ];
   }, [events, today, openEvent]);
 
@@ -63,11 +68,10 @@ export function EventListScreen({ navigation }: TabStackScreenProps<'EventList'>
     if (events === undefined) {
       return <QueryFallback query={eventsQuery} />;
     }
-    if (lastSyncedAt === null) {
-      return <FirstSyncState isSyncing={isSyncing} onRetry={() => void syncNow()} />;
-    }
     return (
-      <EmptyState
+      <SyncedEmptyState
+        syncStatus={syncStatus}
+        onSync={syncNow}
         icon="calendar-star"
         title="No upcoming events"
         message="Events appear here once your office adds them."

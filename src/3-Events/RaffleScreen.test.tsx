@@ -27,6 +27,16 @@ test('shows "No eligible attendees" before anyone is checked in', async () => {
   expect(screen.getByText('No eligible attendees')).toBeVisible();
 });
 
+test('stores no draw when the screen closes during the draw delay', async () => {
+  const { backend } = await openRaffle([GRACE]);
+
+  await pressButton('Draw');
+  await pressButton('Back');
+  await advanceTime(5000);
+
+  expect(backend.records.raffleDraws).toEqual([]);
+});
+
 test('counts previous winners again when exclusion is turned off', async () => {
   await openRaffle([GRACE]);
   await drawWinner();

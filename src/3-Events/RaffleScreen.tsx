@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 
-import { Avatar } from '../Components/Avatar';
 import { Button } from '../Components/Button';
 import { Card } from '../Components/Card';
 import { Icon } from '../Components/Icon';
-import { RowCard } from '../Components/RowCard';
+import { PersonCard } from '../Components/PersonCard';
 import { Screen } from '../Components/Screen';
-import { ErrorState } from '../Components/screen-states';
+import { ErrorState, LoadingState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { SwitchRow } from '../Components/SwitchRow';
 import { useKeepAwake } from '../Components/use-keep-awake';
+import { WarningCard } from '../Components/WarningCard';
 import { formatTime } from '../Formatting/dates';
 import { formatNumber } from '../Formatting/text';
 import type { RootScreenProps } from '../route-params';
@@ -21,7 +21,6 @@ import { selectIsOnline } from '../State/sync-slice';
 import type { LocalEvent } from '../Storage/events';
 import type { RaffleWinner } from '../Storage/raffle-draws';
 import { palette, spacing, textPresets } from '../theme';
-import { MessageCard } from './event-cards';
 import { EventLoader } from './EventLoader';
 import { useRaffleDrawPolling, useRegistrationPolling } from './use-event-polling';
 import { useIsMotionReduced } from './use-is-motion-reduced';
@@ -37,13 +36,11 @@ export function RaffleScreen({ navigation, route }: RootScreenProps<'Raffle'>): 
   );
 }
 
-function renderWinnerCard({ name, company, drawnAt }: RaffleWinner): ReactElement {
+function renderWinnerCard(winner: RaffleWinner): ReactElement {
   return (
-    <RowCard
-      title={name}
-      subtitle={company}
-      leading={<Avatar name={name} />}
-      trailing={<Text style={textPresets.detail}>{formatTime(drawnAt)}</Text>}
+    <PersonCard
+      person={winner}
+      trailing={<Text style={textPresets.detail}>{formatTime(winner.drawnAt)}</Text>}
     />
   );
 }
@@ -64,9 +61,16 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
     if (isError) {
       return <ErrorState onRetry={() => void refetch()} />;
     }
-    if (isDrawing || raffle === undefined) {
-      const label = isDrawing ? 'Drawing' : 'Loading';
-      return <ActivityIndicator size="large" color={palette.warning} aria-label={label} />;
+    if (raffle === undefined) {
+      return <LoadingState />;
+    }
+    if (isDrawing) {
+      return (
+        <>
+          <ActivityIndicator size="large" color={palette.warning} />
+          <Text style={styles.title}>And the winner is…</Text>
+        </>
+      );
     }
     if (draw) {
       return <WinnerReveal key={draw.drawId} winner={draw.winner} isAnimated={!isMotionReduced} />;
@@ -129,7 +133,7 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
             </View>
             <Card style={styles.drawCard}>{renderDrawState()}</Card>
             {(!isOnline || draw?.isOfflineDraw) && (
-              <MessageCard
+              <WarningCard
                 icon="cloud-off-outline"
                 message="Offline draw: check-ins from other phones may be missing."
               />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { WarningCard } from '../Components/WarningCard';
 import { formatCount } from '../Formatting/text';
 import { useGetNoticesQuery } from '../State/queue-endpoints';
-import { MessageCard } from './event-cards';
 
 interface RefusalNoticeProps {
   eventId: string;
@@ -15,8 +15,7 @@ export function RefusalNotice({ eventId, onReview }: RefusalNoticeProps): ReactE
   const noticeCount = notices.filter(notice => notice.registration.eventId === eventId).length;
 
   return noticeCount === 0 ? null : (
-    <MessageCard
-      icon="alert"
+    <WarningCard
       message={`${formatCount(noticeCount, 'check-in')} refused after syncing`}
       action={{ label: 'Review', onPress: onReview }}
     />

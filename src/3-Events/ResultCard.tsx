@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Icon, type IconName } from '../Components/Icon';
-import { SplitRow } from '../Components/SplitRow';
-import { TextButton } from '../Components/TextButton';
+import { TextButton, type LabeledAction } from '../Components/TextButton';
 import { MAX_HEADLINE_SCALE, palette, radii, spacing, textPresets } from '../theme';
 import type { ResultMessage, ResultTone } from './result-messages';
 
@@ -14,19 +13,17 @@ const TONE_STYLES: Record<ResultTone, { color: string; icon: IconName }> = {
   undo: { color: palette.accent, icon: 'undo-variant' },
 };
 
-export interface ResultAction {
-  label: string;
-  onPress: () => void;
-}
-
 interface ResultCardProps {
   message: ResultMessage;
-  action: ResultAction | null;
+  action: LabeledAction | null;
   onOpenContact: (contactId: string) => void;
 }
 
+/** Its text scales less than other text, because a result must be readable without scrolling. */
 export function ResultCard({ message, action, onOpenContact }: ResultCardProps): ReactElement {
   const { color, icon } = TONE_STYLES[message.tone];
+  // An admission's detail is a company name, which could cover the camera. A reason is never cut.
+  const maxDetailLines = message.tone === 'success' ? 2 : undefined;
 
   return (
     <View testID="check-in-result" style={[styles.card, { backgroundColor: color }]}>
@@ -38,37 +35,35 @@ export function ResultCard({ message, action, onOpenContact }: ResultCardProps):
           <Text style={styles.title} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
             {message.title}
           </Text>
-          {message.detail !== '' && <DetailText text={message.detail} />}
+          {message.detail !== '' && <DetailText text={message.detail} maxLines={maxDetailLines} />}
         </View>
         {action && (
           <View style={styles.side}>
-            <TextButton {...action} labelStyle={styles.link} />
+            <ResultLink {...action} />
           </View>
         )}
       </View>
       {message.alerts.map(({ contactId, text }) => (
-        <SplitRow
-          key={contactId}
-          style={styles.alert}
-          trailing={
-            <TextButton
-              label="Open record"
-              labelStyle={styles.link}
-              onPress={() => onOpenContact(contactId)}
-            />
-          }
-        >
-          <DetailText text={text} />
-        </SplitRow>
+        <View key={contactId} style={[styles.row, styles.alert]}>
+          <View style={styles.text}>
+            <DetailText text={text} />
+          </View>
+          <ResultLink label="Open record" onPress={() => onOpenContact(contactId)} />
+        </View>
       ))}
     </View>
   );
 }
 
-/** Its scaling is limited like the title's, because a result must be readable without scrolling. */
-function DetailText({ text }: { text: string }): ReactElement {
+function ResultLink(action: LabeledAction): ReactElement {
   return (
-    <Text style={styles.detail} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+    <TextButton {...action} labelStyle={styles.link} maxFontSizeMultiplier={MAX_HEADLINE_SCALE} />
+  );
+}
+
+function DetailText({ text, maxLines }: { text: string; maxLines?: number }): ReactElement {
+  return (
+    <Text style={styles.detail} numberOfLines={maxLines} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
       {text}
     </Text>
   );

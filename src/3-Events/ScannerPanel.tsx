@@ -7,6 +7,8 @@ import { palette, radii, spacing, textPresets } from '../theme';
 import { useIsScreenActive } from './use-is-screen-active';
 
 const WINDOW_HEIGHT_RATIO = 0.3;
+/** Leaves some of the camera image in view above a result with a membership alert. */
+const MIN_HEIGHT = 224;
 
 interface ScannerPanelProps extends Omit<QrScannerProps, 'isActive'> {
   hasPermission: boolean;
@@ -21,7 +23,7 @@ export function ScannerPanel({
 }: ScannerPanelProps): ReactElement {
   const { QrScanner } = useServices();
   const isActive = useIsScreenActive();
-  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const minHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 
   return (
     <View style={[styles.panel, { minHeight }]}>

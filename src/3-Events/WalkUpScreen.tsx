@@ -7,12 +7,13 @@ import { ContactPicker } from '../Components/ContactPicker';
 import { ErrorText } from '../Components/ErrorText';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
 import { useSubmitForm } from '../Components/FieldForm/use-submit-form';
+import { PaymentsOfflineNotice } from '../Components/PaymentsOfflineNotice';
 import { Screen } from '../Components/Screen';
 import { EmptyState } from '../Components/screen-states';
 import { ScrollBody } from '../Components/ScrollBody';
 import { UnsavedChangesGuard } from '../Components/UnsavedChangesGuard';
+import { WarningCard } from '../Components/WarningCard';
 import { formatContactName } from '../Formatting/names';
-import { PAYMENTS_OFFLINE_MESSAGE } from '../Formatting/payments';
 import type { TabStackScreenProps } from '../route-params';
 import { useFindAttendeeByContactQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
@@ -21,7 +22,6 @@ import { selectIsOnline } from '../State/sync-slice';
 import { useContactSearch } from '../State/use-contact-search';
 import type { LocalContact } from '../Storage/contacts';
 import type { LocalEvent } from '../Storage/events';
-import { MessageCard } from './event-cards';
 import { EventLoader } from './EventLoader';
 import { TicketTypePicker } from './TicketTypePicker';
 import { useRegisterWalkUp } from './use-register-walk-up';
@@ -65,6 +65,8 @@ function WalkUpForm({
     ticketTypes.length === 1 ? ticketTypes[0] : ticketTypes.find(({ id }) => id === selectedTypeId);
   const isPaid = ticketType !== undefined && ticketType.priceCents > 0;
   const isBlockedOffline = isPaid && !isOnline;
+  const errorMessage =
+    isSubmitted && ticketType === undefined ? 'Choose a ticket type' : submitError;
 
   function linkContact(newContact: LocalContact | null): void {
     setContact(newContact);
@@ -98,13 +100,6 @@ function WalkUpForm({
     }
   });
 
-  function getFooterError(): string | null {
-    if (isSubmitted && ticketType === undefined) {
-      return 'Choose a ticket type';
-    }
-    return isBlockedOffline ? PAYMENTS_OFFLINE_MESSAGE : submitError;
-  }
-
   if (ticketTypes.length === 0) {
     return (
       <Screen title="Walk-up" onBack={() => navigation.goBack()}>
@@ -129,7 +124,7 @@ function WalkUpForm({
       onBack={() => navigation.goBack()}
       footer={
         <>
-          <ErrorText message={getFooterError()} />
+          {isBlockedOffline ? <PaymentsOfflineNotice /> : <ErrorText message={errorMessage} />}
           <Button
             label={isPaid ? 'Continue to payment' : 'Register and check in'}
             isDisabled={isBlockedOffline}
@@ -149,17 +144,16 @@ function WalkUpForm({
           }}
         />
         {hasHiddenPaidTypes && (
-          <MessageCard icon="information-outline" message={FREE_ONLY_MESSAGE} />
+          <WarningCard icon="information-outline" message={FREE_ONLY_MESSAGE} />
         )}
         <ContactPicker
-          label="Existing contact"
+          label="Existing contact (optional)"
           contact={contact}
           search={contactSearch}
           onChange={linkContact}
         />
         {existingAttendee && (
-          <MessageCard
-            icon="alert"
+          <WarningCard
             message={`${existingAttendee.name} is already on this event's attendee list.`}
           />
         )}

@@ -6,11 +6,9 @@ import type { Event, RegistrationStatus } from '../Api/generated';
 import { Button } from '../Components/Button';
 import { Card } from '../Components/Card';
 import { Chip } from '../Components/Chip';
-import { Icon, type IconName } from '../Components/Icon';
+import { Icon } from '../Components/Icon';
 import { ProgressBar } from '../Components/ProgressBar';
 import { RowContent } from '../Components/RowCard';
-import { SplitRow } from '../Components/SplitRow';
-import { TextButton } from '../Components/TextButton';
 import { formatTime } from '../Formatting/dates';
 import { formatNumber } from '../Formatting/text';
 import type { Attendee } from '../Storage/registrations';
@@ -37,7 +35,11 @@ function AttendeeStatus({ attendee }: { attendee: Attendee }): ReactElement {
   return (
     <View style={styles.status}>
       {detail !== null && <Text style={styles.statusText}>{detail}</Text>}
-      <View role="img" aria-label={isCheckedIn ? 'Checked in' : 'Not checked in'}>
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={isCheckedIn ? 'Checked in' : 'Not checked in'}
+      >
         <Icon
           name={isCheckedIn ? 'check-circle' : 'circle-outline'}
           size={28}
@@ -64,6 +66,7 @@ export const AttendeeCard = memo(
         <RowContent
           title={attendee.name}
           subtitle={attendee.company}
+          maxSubtitleLines={2}
           trailing={<AttendeeStatus attendee={attendee} />}
         />
       </Card>
@@ -85,10 +88,8 @@ export function CheckInCounter({ event, onWalkUp }: CheckInCounterProps): ReactE
   return (
     <View style={styles.counterRow}>
       <View style={styles.counter}>
-        <Text style={textPresets.detail}>
-          <Text style={textPresets.amount} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
-            {formatNumber(checkedInCount)}
-          </Text>
+        <Text style={textPresets.detail} maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+          <Text style={textPresets.amount}>{formatNumber(checkedInCount)}</Text>
           {` of ${formatNumber(registeredCount)} checked in`}
         </Text>
         <ProgressBar value={checkedInCount} total={registeredCount} trackColor={palette.card} />
@@ -98,35 +99,10 @@ export function CheckInCounter({ event, onWalkUp }: CheckInCounterProps): ReactE
   );
 }
 
-interface MessageCardProps {
-  icon: IconName;
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
-
-export function MessageCard({ icon, message, action }: MessageCardProps): ReactElement {
-  return (
-    <Card style={styles.messageCard}>
-      <Icon name={icon} color={palette.warning} />
-      <SplitRow style={styles.messageBody} trailing={action && <TextButton {...action} />}>
-        <Text style={styles.message}>{message}</Text>
-      </SplitRow>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   attendeeCard: { minHeight: 62, justifyContent: 'center', paddingVertical: spacing.gap },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   statusText: { ...textPresets.detail, maxWidth: 100, textAlign: 'right' },
   counterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.inset },
   counter: { flex: 1, gap: spacing.gap },
-  messageCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.inset,
-    paddingVertical: 0,
-  },
-  messageBody: { flex: 1, rowGap: 0 },
-  message: { ...textPresets.body, paddingVertical: spacing.inset },
 });

@@ -3,7 +3,7 @@ import { SAVE_FAILED_MESSAGE } from '../Components/toasts';
 import { formatRefusal } from '../Formatting/check-ins';
 import { formatDayAndTime } from '../Formatting/dates';
 import { formatCents } from '../Formatting/money';
-import { joinDetails } from '../Formatting/text';
+import { joinDetails, joinSentences } from '../Formatting/text';
 import type { MembershipAlert } from '../Storage/membership-alerts';
 import type { CheckInResult, UnknownCodeResult } from '../Sync/events/check-in';
 
@@ -62,7 +62,8 @@ export function buildResultMessage(
       const ticketType = ticketTypes.find(({ id }) => id === ticketTypeId);
       return {
         tone: 'success',
-        title: `${name} checked in`,
+        // The no-break space keeps "in" from wrapping onto a line of its own.
+        title: `${name} checked\u00A0in`,
         detail: joinDetails(company, ticketType && formatTicketName(ticketType)),
         alerts: result.alerts.map(alert => ({
           contactId: alert.contactId,
@@ -88,5 +89,5 @@ export function buildResultMessage(
 
 /** Formats the whole message as one line, for a screen reader or a toast. */
 export function formatResultSummary({ title, detail, alerts }: ResultMessage): string {
-  return [title, detail, ...alerts.map(alert => alert.text)].filter(Boolean).join('. ');
+  return joinSentences(title, detail, ...alerts.map(alert => alert.text));
 }

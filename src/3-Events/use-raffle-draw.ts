@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { showSaveFailure } from '../Components/toasts';
@@ -24,6 +24,8 @@ export function useRaffleDraw(options: RaffleOptions): RaffleDrawState {
   const [drawWinner] = useDrawWinnerMutation();
   const [draw, setDraw] = useState<DrawResult | null>(null);
   const [isDrawing, setIsDrawing] = useState(false);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
 
   async function revealWinner(): Promise<void> {
     const { data: result, error } = await drawWinner(options);
@@ -42,7 +44,7 @@ export function useRaffleDraw(options: RaffleOptions): RaffleDrawState {
   function startDraw(): void {
     setDraw(null);
     setIsDrawing(true);
-    setTimeout(() => void revealWinner(), DRAW_DELAY_MS);
+    timerRef.current = setTimeout(() => void revealWinner(), DRAW_DELAY_MS);
   }
 
   return { draw, isDrawing, startDraw };

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Screen } from '../Components/Screen';
-import { EmptyState, QueryFallback } from '../Components/screen-states';
+import { QueryFallback, SyncedEmptyState } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { SegmentedFilter } from '../Components/SectionedList/SegmentedFilter';
@@ -10,6 +10,8 @@ import { TaskCard } from '../Components/TaskCard';
 import { useToday } from '../Components/use-today';
 import type { TabStackScreenProps } from '../route-params';
 import { useDownloadTasksQuery, useSyncNowMutation } from '../State/download-endpoints';
+import { useAppSelector } from '../State/hooks';
+import { selectSyncStatus } from '../State/sync-slice';
 import { useGetTasksQuery } from '../State/task-endpoints';
 import { useSetTaskDone } from '../State/use-set-task-done';
 import { groupTasks, TASK_FILTERS, type TaskFilter } from './task-groups';
@@ -24,6 +26,7 @@ export function TaskListScreen({ navigation }: TabStackScreenProps<'TaskList'>):
   const [filter, setFilter] = useState<TaskFilter>('Open');
   const tasks = useGetTasksQuery();
   const setTaskDone = useSetTaskDone();
+  const syncStatus = useAppSelector(selectSyncStatus);
   const [syncNow] = useSyncNowMutation();
   useDownloadTasksQuery(undefined, { skip: !useIsFocused() });
 
@@ -37,6 +40,7 @@ export function TaskListScreen({ navigation }: TabStackScreenProps<'TaskList'>):
           renderItem: task => (
             <TaskCard
               task={task}
+              showsOverdueChip={false}
               today={today}
               onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
               onSetDone={setTaskDone}
@@ -55,7 +59,12 @@ export function TaskListScreen({ navigation }: TabStackScreenProps<'TaskList'>):
         scrollResetKey={filter}
         emptyState={
           tasks.data ? (
-            <EmptyState icon="checkbox-marked-outline" {...EMPTY_STATES[filter]} />
+            <SyncedEmptyState
+              syncStatus={syncStatus}
+              onSync={syncNow}
+              icon="checkbox-marked-outline"
+              {...EMPTY_STATES[filter]}
+            />
           ) : (
             <QueryFallback query={tasks} />
           )

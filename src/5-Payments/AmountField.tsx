@@ -3,15 +3,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import { ErrorText } from '../Components/ErrorText';
+import { INPUT_APPEARANCE_PROPS } from '../Components/FieldForm/input-appearance';
 import { formatCents, parseCents } from '../Formatting/money';
 import { palette, spacing, textPresets } from '../theme';
 import { LargeAmount } from './payment-cards';
 import { getAmountCaption, getAmountError } from './payment-rules';
 import type { PaymentDraft } from './use-payment-draft';
-
-/** The width of a digit in `textPresets.largeAmount`, by which the underline follows the text. */
-const DIGIT_WIDTH = 28;
-const MIN_DIGIT_COUNT = 5;
 
 export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
   const { subject, form, method } = draft;
@@ -33,7 +30,7 @@ export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
   }
 
   return (
-    <View style={styles.field}>
+    <View collapsable={false} style={styles.field}>
       {subject.kind === 'registration' ? (
         <LargeAmount amountCents={subject.priceCents} />
       ) : (
@@ -48,15 +45,10 @@ export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
           autoComplete="off"
           autoFocus={value === ''}
           selectTextOnFocus
-          keyboardAppearance="dark"
-          selectionColor={palette.accent}
-          placeholderTextColor={palette.mutedText}
+          enterKeyHint="done"
+          {...INPUT_APPEARANCE_PROPS}
           maxFontSizeMultiplier={1}
-          style={[
-            styles.input,
-            { width: (Math.max(value.length, MIN_DIGIT_COUNT) + 1) * DIGIT_WIDTH },
-            error && styles.invalidInput,
-          ]}
+          style={[styles.input, error && styles.invalidInput]}
         />
       )}
       <Text style={styles.caption}>{getAmountCaption(subject, value)}</Text>
@@ -67,8 +59,11 @@ export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
 
 const styles = StyleSheet.create({
   field: { alignItems: 'center', gap: spacing.gap, paddingTop: spacing.gap },
+  // The frame is constant: with `selectTextOnFocus`, Android selects the text again on each layout.
   input: {
     ...textPresets.largeAmount,
+    width: 308,
+    height: 64,
     maxWidth: '100%',
     padding: 0,
     textAlign: 'center',

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Avatar } from '../Components/Avatar';
 import { Button } from '../Components/Button';
 import { ContactCard } from '../Components/ContactCard';
 import { ContactPicker } from '../Components/ContactPicker';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
-import { RowCard } from '../Components/RowCard';
+import { PaymentsOfflineNotice } from '../Components/PaymentsOfflineNotice';
+import { PersonCard } from '../Components/PersonCard';
 import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
 import { UnsavedChangesGuard } from '../Components/UnsavedChangesGuard';
+import { WarningCard } from '../Components/WarningCard';
 import { formatAmountAndPayer } from '../Formatting/payments';
 import type { RootScreenProps } from '../route-params';
 import { useAppDispatch, useAppSelector } from '../State/hooks';
@@ -24,7 +25,6 @@ import { isCardMethod } from '../Sync/payments/reader-state';
 import { AmountField } from './AmountField';
 import { ManualPaymentSheet } from './ManualPaymentSheet';
 import { APPLE_TAP_LABEL, MethodPicker } from './MethodPicker';
-import { OfflineNotice, WarningCard } from './payment-cards';
 import { DESCRIPTION_FIELDS, type PaymentValues } from './payment-fields';
 import { buildPaymentTerms } from './payment-rules';
 import type { PaymentDraft } from './use-payment-draft';
@@ -72,7 +72,7 @@ export function AmountForm({ draft, title, onSubmit, onClose }: AmountFormProps)
       onClose={onClose}
       footer={
         <>
-          {!isOnline && <OfflineNotice />}
+          {!isOnline && <PaymentsOfflineNotice />}
           <Button
             label="Continue"
             secondLine={method === 'tap' ? APPLE_TAP_LABEL : undefined}
@@ -96,13 +96,7 @@ export function AmountForm({ draft, title, onSubmit, onClose }: AmountFormProps)
         {subject.kind === 'sale' && (
           <SaleContactField contact={subject.contact} onChange={draft.setContact} />
         )}
-        {subject.kind === 'registration' && (
-          <RowCard
-            title={subject.registration.name}
-            subtitle={subject.registration.company}
-            leading={<Avatar name={subject.registration.name} />}
-          />
-        )}
+        {subject.kind === 'registration' && <PersonCard person={subject.registration} />}
         <MethodPicker selectedMethod={method} onSelect={draft.setMethod} />
       </ScrollBody>
       {unconfirmedTerms && (

@@ -1,11 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { Button } from '../Components/Button';
+import { PaymentsOfflineNotice } from '../Components/PaymentsOfflineNotice';
 import { Screen } from '../Components/Screen';
 import { EmptyState } from '../Components/screen-states';
 import { ScrollBody } from '../Components/ScrollBody';
 import { METHOD_ICONS } from '../Components/TransactionCard';
 import { useKeepAwake } from '../Components/use-keep-awake';
+import { useOpenSettingsAction } from '../Components/use-open-settings-action';
+import { WarningCard } from '../Components/WarningCard';
 import type { RootScreenProps } from '../route-params';
 import { useAppDispatch, useAppSelector } from '../State/hooks';
 import { selectReader } from '../State/payment-slice';
@@ -13,7 +16,6 @@ import { preconnectMethod } from '../State/payment-thunks';
 import { selectIsOnline } from '../State/sync-slice';
 import type { PaymentProblem } from '../Sync/payments/payment-outcome';
 import { getMethodStatus } from '../Sync/payments/reader-state';
-import { OfflineNotice, OpenSettingsButton, WarningCard } from './payment-cards';
 import { describeProblem } from './problem-messages';
 import {
   ActivityCard,
@@ -23,6 +25,9 @@ import {
   UpdateProgressCard,
 } from './reader-cards';
 import { useReaderActions } from './use-reader-actions';
+
+/** A required update starts while connecting, without an offer that estimates its duration. */
+const REQUIRED_UPDATE_MINUTES = 15;
 
 export function CardReaderScreen({ navigation }: RootScreenProps<'CardReader'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -119,7 +124,7 @@ export function CardReaderScreen({ navigation }: RootScreenProps<'CardReader'>):
       onBack={() => navigation.goBack()}
       footer={
         <>
-          {!isOnline && <OfflineNotice />}
+          {!isOnline && <PaymentsOfflineNotice />}
           {renderButtons()}
         </>
       }
@@ -128,7 +133,10 @@ export function CardReaderScreen({ navigation }: RootScreenProps<'CardReader'>):
         {actions.problem && <ProblemCard problem={actions.problem} />}
         {renderReaders()}
         {status !== 'disconnected' && updateProgress !== null && (
-          <UpdateProgressCard progress={updateProgress} />
+          <UpdateProgressCard
+            progress={updateProgress}
+            maxMinutes={availableUpdateMinutes ?? REQUIRED_UPDATE_MINUTES}
+          />
         )}
         {status === 'connected' && updateProgress === null && availableUpdateMinutes !== null && (
           <UpdateOfferCard
@@ -144,9 +152,12 @@ export function CardReaderScreen({ navigation }: RootScreenProps<'CardReader'>):
 
 function ProblemCard({ problem }: { problem: PaymentProblem }): ReactElement {
   const { title, message, remedy } = describeProblem(problem);
+  const openSettingsAction = useOpenSettingsAction();
   return (
-    <WarningCard title={title} message={message}>
-      {remedy === 'openSettings' && <OpenSettingsButton />}
-    </WarningCard>
+    <WarningCard
+      title={title}
+      message={message}
+      action={remedy === 'openSettings' ? openSettingsAction : undefined}
+    />
   );
 }

@@ -3,10 +3,10 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { Button } from '../Components/Button';
 import { FieldForm } from '../Components/FieldForm/FieldForm';
+import { PaymentsOfflineNotice } from '../Components/PaymentsOfflineNotice';
 import { Sheet, SheetMessage } from '../Components/Sheet';
 import { formatAmountAndPayer } from '../Formatting/payments';
 import type { PaymentTerms } from '../Storage/unfinished-payments';
-import { OfflineNotice } from './payment-cards';
 import { CHECK_FIELDS, type PaymentValues } from './payment-fields';
 
 interface ManualPaymentSheetProps {
@@ -33,7 +33,7 @@ export function ManualPaymentSheet({
       onClose={onCancel}
       footer={
         <>
-          {!isOnline && <OfflineNotice />}
+          {!isOnline && <PaymentsOfflineNotice />}
           <Button
             label={isCheck ? 'Record check' : 'Record cash'}
             isDisabled={!isOnline}

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { WarningCard } from '../Components/WarningCard';
 import { useServices } from '../Services/app-services';
 import type { HapticKind } from '../Services/device-services';
 import type { PaymentFlow, PaymentStep } from '../Sync/payments/payment-flow';
 import { isCardMethod } from '../Sync/payments/reader-state';
 import { CollectView } from './CollectView';
 import { DecisionView, FailureView, UnknownOutcomeView } from './failure-views';
-import { WarningCard } from './payment-cards';
 import { ReceiptView } from './ReceiptView';
 
 const HAPTICS: Partial<Record<PaymentStep['status'], HapticKind>> = {
@@ -47,12 +47,19 @@ export function PaymentStepView({
       return (
         <ReceiptView transaction={step.transaction} onDone={onClose}>
           {isRecovered && (
-            <WarningCard title="An earlier payment went through" message="Don't take it again." />
+            <WarningCard
+              title="This payment went through"
+              message="It was interrupted. Don't take it again."
+            />
           )}
           {isEarlierAttempt && (
             <WarningCard
               title="The card was charged after all"
-              message="The earlier attempt went through, so nothing else was taken or recorded."
+              message={
+                isCardMethod(terms.method)
+                  ? 'The earlier attempt went through, so nothing else was charged.'
+                  : `The ${terms.method} was not recorded, so hand it back.`
+              }
             />
           )}
         </ReceiptView>

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 
 import type { Transaction } from '../Api/generated';
 import { Button } from '../Components/Button';
@@ -12,10 +12,11 @@ import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
 import { describePurchase } from '../Components/TransactionCard';
 import { UnsavedChangesGuard } from '../Components/UnsavedChangesGuard';
+import { useAnnouncement } from '../Components/use-announcement';
 import { formatDate, formatTime } from '../Formatting/dates';
 import { formatCents } from '../Formatting/money';
 import { formatTender } from '../Formatting/payments';
-import { cleanText } from '../Formatting/text';
+import { cleanText, joinSentences } from '../Formatting/text';
 import { useAppSelector } from '../State/hooks';
 import { useSendReceiptMutation } from '../State/payment-endpoints';
 import { selectTenant } from '../State/session-slice';
@@ -23,6 +24,14 @@ import { isCardMethod } from '../Sync/payments/reader-state';
 import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
 import { type DetailRow, DetailsCard, LargeAmount } from './payment-cards';
 import { RECEIPT_FIELDS, type ReceiptValues } from './payment-fields';
+
+/** The default prompt says that nothing was saved, which staff could take to mean the payment. */
+const UNSENT_RECEIPT_PROMPT = {
+  title: 'Skip the receipt?',
+  message: "The payment is recorded, but the receipt hasn't been sent to this address.",
+  confirmLabel: 'Skip receipt',
+  cancelLabel: 'Back to receipt',
+};
 
 function getDetailRows(transaction: Transaction): DetailRow[] {
   const { method, createdAt, invoiceBalanceCents, refundedCents } = transaction;
@@ -60,11 +69,11 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
     defaultValues: { email: transaction.receiptEmail ?? transaction.contactEmail ?? '' },
   });
   const sentMessage = sending.isSuccess ? `Receipt sent to ${sending.originalArgs?.email}` : null;
-  const announcement =
-    sentMessage ?? `${formatCents(transaction.amountCents)}. ${describePayer(transaction)}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(
+    sentMessage ?? joinSentences(formatCents(transaction.amountCents), describePayer(transaction)),
+  );
+  const { isDirty } = form.formState;
+  const isSent = sending.isSuccess && !isDirty;
 
   const submitForm = useSubmitForm(form, async values => {
     Keyboard.dismiss();
@@ -73,6 +82,13 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
       form.reset(values);
     }
   });
+
+  function getSendLabel(): string {
+    if (sending.isError) {
+      return 'Retry';
+    }
+    return isSent ? 'Send again' : 'Send';
+  }
 
   return (
     <Screen
@@ -87,12 +103,13 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
           )}
           {canSend && (
             <Button
-              label={sending.isError ? 'Retry' : 'Send'}
+              label={getSendLabel()}
+              kind={isSent ? 'outline' : 'primary'}
               isBusy={sending.isLoading}
               onPress={submitForm}
             />
           )}
-          <Button label="Done" kind="outline" onPress={onDone} />
+          <Button label="Done" kind={isSent || !canSend ? 'primary' : 'outline'} onPress={onDone} />
         </>
       }
     >
@@ -112,7 +129,7 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
         <DetailsCard rows={getDetailRows(transaction)} />
         {canSend && <FieldForm form={form} fields={RECEIPT_FIELDS} onSubmit={submitForm} />}
       </ScrollBody>
-      <UnsavedChangesGuard isActive={form.formState.isDirty} />
+      <UnsavedChangesGuard isActive={isDirty} prompt={UNSENT_RECEIPT_PROMPT} />
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import type { IconName } from '../Components/Icon';
 import { IconRing } from '../Components/IconRing';
 import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
+import { useAnnouncement } from '../Components/use-announcement';
+import { joinSentences } from '../Formatting/text';
 import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
 import { LargeAmount } from './payment-cards';
 
@@ -19,7 +21,7 @@ interface StatusLayoutProps {
   message?: string;
   detail: string;
   children?: ReactNode;
-  footer?: ReactNode;
+  footer: ReactNode;
   onClose?: () => void;
 }
 
@@ -36,10 +38,7 @@ export function StatusLayout({
   onClose,
 }: StatusLayoutProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const announcement = [title, message, detail].filter(Boolean).join('. ');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(joinSentences(title, message, detail));
 
   return (
     <Screen onClose={onClose} footer={footer}>

@@ -47,6 +47,7 @@ export function SupportedDevicesScreen({
           leading={<Icon name="android" />}
         />
         <SectionHeader title="Card readers" />
+        <Text style={styles.note}>A card reader is bought separately, from Stripe.</Text>
         <RowCard
           title="Stripe Reader M2"
           subtitle="Tap, chip and swipe, over Bluetooth."
@@ -57,10 +58,7 @@ export function SupportedDevicesScreen({
           subtitle="The older model. Tap, chip and swipe, over Bluetooth."
           leading={<Icon name={METHOD_ICONS.reader} />}
         />
-        <Text style={styles.note}>
-          A card reader is bought separately, from Stripe. Card payments work in the United States
-          only.
-        </Text>
+        <Text style={styles.note}>Card payments work in the United States only.</Text>
       </ScrollBody>
     </Screen>
   );

@@ -10,6 +10,7 @@ import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { SegmentedFilter } from '../Components/SectionedList/SegmentedFilter';
 import { TransactionCard } from '../Components/TransactionCard';
 import { useToday } from '../Components/use-today';
+import { WarningCard } from '../Components/WarningCard';
 import { formatLongDate } from '../Formatting/dates';
 import { formatTransactionTotal, METHOD_LABELS, sumNetCents } from '../Formatting/payments';
 import { formatCount, joinDetails } from '../Formatting/text';
@@ -18,7 +19,7 @@ import { useAppSelector } from '../State/hooks';
 import { selectStaffUser } from '../State/session-slice';
 import { useDayTransactions } from '../State/use-day-transactions';
 import { spacing, textPresets } from '../theme';
-import { DetailsCard, LargeAmount, WarningCard } from './payment-cards';
+import { DetailsCard, LargeAmount } from './payment-cards';
 
 const FILTERS = ['Everyone', 'Mine'] as const;
 

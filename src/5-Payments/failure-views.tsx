@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../Components/Button';
 import { showToast } from '../Components/toasts';
+import { useOpenSettingsAction } from '../Components/use-open-settings-action';
 import { formatCents } from '../Formatting/money';
 import { formatAmountAndPayer } from '../Formatting/payments';
 import { joinDetails } from '../Formatting/text';
@@ -11,7 +12,6 @@ import type { PaymentFlow } from '../Sync/payments/payment-flow';
 import type { PaymentProblem } from '../Sync/payments/payment-outcome';
 import { isCardMethod } from '../Sync/payments/reader-state';
 import { palette } from '../theme';
-import { OpenSettingsButton } from './payment-cards';
 import { describeProblem } from './problem-messages';
 import { StatusLayout } from './StatusLayout';
 
@@ -34,6 +34,7 @@ export function FailureView({
   onClose,
 }: FailureViewProps): ReactElement {
   const { title, message, remedy } = describeProblem(problem);
+  const openSettingsAction = useOpenSettingsAction();
   const isCard = isCardMethod(terms.method);
   // Without the form behind it, the screen has to say whose payment this was.
   const amountText = isRecovered ? formatAmountAndPayer(terms) : formatCents(terms.amountCents);
@@ -63,7 +64,9 @@ export function FailureView({
       footer={renderFooter()}
       onClose={onClose}
     >
-      {remedy === 'openSettings' && <OpenSettingsButton />}
+      {remedy === 'openSettings' && (
+        <Button {...openSettingsAction} kind="accent" icon="cog-outline" />
+      )}
     </StatusLayout>
   );
 }

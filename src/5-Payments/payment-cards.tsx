@@ -1,14 +1,8 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { Button } from '../Components/Button';
 import { Card, CardDivider } from '../Components/Card';
-import { ErrorText } from '../Components/ErrorText';
-import { Icon } from '../Components/Icon';
-import { RowContent } from '../Components/RowCard';
 import { formatCents } from '../Formatting/money';
-import { PAYMENTS_OFFLINE_MESSAGE } from '../Formatting/payments';
-import { useServices } from '../Services/app-services';
 import { palette, spacing, textPresets } from '../theme';
 
 /** It does not scale with the text size, so that the largest amount fits the narrowest phone. */
@@ -44,39 +38,6 @@ export function DetailsCard({ rows }: { rows: DetailRow[] }): ReactElement {
   );
 }
 
-interface WarningCardProps {
-  title: string;
-  message: string;
-  children?: ReactNode;
-}
-
-export function WarningCard({ title, message, children }: WarningCardProps): ReactElement {
-  return (
-    <Card style={styles.warning}>
-      <RowContent title={title} leading={<Icon name="alert-outline" color={palette.warning} />} />
-      <ErrorText message={message} style={textPresets.body} />
-      {children}
-    </Card>
-  );
-}
-
-/** Goes above the button that it disables. */
-export function OfflineNotice(): ReactElement {
-  return <ErrorText message={PAYMENTS_OFFLINE_MESSAGE} style={styles.offlineNotice} />;
-}
-
-export function OpenSettingsButton(): ReactElement {
-  const { permissions } = useServices();
-  return (
-    <Button
-      label="Open Settings"
-      kind="accent"
-      icon="cog-outline"
-      onPress={() => void permissions.openSettings()}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   largeAmount: { ...textPresets.largeAmount, textAlign: 'center' },
   details: { paddingVertical: spacing.tight },
@@ -88,6 +49,4 @@ const styles = StyleSheet.create({
   },
   detailLabel: { ...textPresets.body, flexShrink: 1, color: palette.mutedText },
   detailValue: { ...textPresets.body, flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-  warning: { gap: spacing.gap, borderWidth: 1, borderColor: palette.warning },
-  offlineNotice: { ...textPresets.bodyBold, color: palette.warning, textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { formatCents } from '../Formatting/money';
 import { PAYMENTS_OFFLINE_MESSAGE, TAP_UNSUPPORTED_MESSAGE } from '../Formatting/payments';
 import type { PaymentProblem, ProblemCode } from '../Sync/payments/payment-outcome';
 
-export interface ProblemMessage {
+interface ProblemMessage {
   title: string;
   message: string;
   /** What staff must do instead of, or before, trying again. `none` means that nothing is payable. */

@@ -7,12 +7,12 @@ import { Icon } from '../Components/Icon';
 import { ProgressBar } from '../Components/ProgressBar';
 import { Chevron, RowCard, RowContent } from '../Components/RowCard';
 import { METHOD_ICONS } from '../Components/TransactionCard';
+import { WarningCard } from '../Components/WarningCard';
 import { formatPercentage } from '../Formatting/payments';
 import { formatCount } from '../Formatting/text';
 import type { CardReader } from '../Services/card-terminal';
 import { useReaderSummary } from '../State/payment-summaries';
 import { palette, spacing, textPresets } from '../theme';
-import { WarningCard } from './payment-cards';
 
 const LOW_BATTERY_LEVEL = 0.2;
 
@@ -101,12 +101,20 @@ export function UpdateOfferCard({
   );
 }
 
-export function UpdateProgressCard({ progress }: { progress: number }): ReactElement {
+interface UpdateProgressCardProps {
+  progress: number;
+  maxMinutes: number;
+}
+
+export function UpdateProgressCard({
+  progress,
+  maxMinutes,
+}: UpdateProgressCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <RowContent
         title={`Updating the reader · ${formatPercentage(progress)}`}
-        subtitle="Keep Lapel open and the reader nearby. This can take up to 15 minutes."
+        subtitle={`Keep Lapel open and the reader nearby. This can take up to ${formatCount(maxMinutes, 'minute')}.`}
         leading={<Icon name="update" />}
       />
       <ProgressBar value={progress} total={1} />

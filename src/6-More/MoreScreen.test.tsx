@@ -16,7 +16,7 @@ test('shows the staff user and the organization', async () => {
   await openTab('More');
 
   expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
-  expect(screen.getByText('dana@riverside.example · Riverside Chamber')).toBeOnTheScreen();
+  expect(screen.getByText('dana@riverside.example\nRiverside Chamber')).toBeOnTheScreen();
 });
 
 test('hides the payment links when payments are disabled', async () => {

@@ -9,7 +9,7 @@ import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
 import { SectionHeader } from '../Components/SectionedList/SectionHeader';
 import { useToday } from '../Components/use-today';
-import { formatCount, joinDetails } from '../Formatting/text';
+import { formatCount } from '../Formatting/text';
 import type { TabStackScreenProps } from '../route-params';
 import { useServices } from '../Services/app-services';
 import { useAppSelector } from '../State/hooks';
@@ -37,10 +37,10 @@ export function MoreScreen({ navigation }: ScreenProps): ReactElement {
   return (
     <Screen title="More">
       <ScrollBody>
-        {staffUser && (
+        {staffUser && tenant && (
           <RowCard
             title={staffUser.displayName}
-            subtitle={joinDetails(staffUser.email, tenant?.name)}
+            subtitle={`${staffUser.email}\n${tenant.name}`}
             leading={<Avatar name={staffUser.displayName} />}
           />
         )}
@@ -51,7 +51,7 @@ export function MoreScreen({ navigation }: ScreenProps): ReactElement {
             title="Sync"
             subtitle={
               pendingCount > 0
-                ? `${formatCount(pendingCount, 'change')} not synced`
+                ? `${formatCount(pendingCount, 'change')} waiting`
                 : describeLastSync(lastSyncedAt)
             }
             leading={<Icon name="cloud-sync-outline" />}

@@ -53,7 +53,8 @@ test('lists a waiting action', async () => {
   expect(screen.getByText('Waiting')).toBeOnTheScreen();
 });
 
-test('resolves a conflict that arose after the record was closed', async () => {
+/** Opens Sync with a phone edit that conflicted after the record was closed. */
+async function renderConflict() {
   const { phone, tenant, contact } = await renderRecord();
   act(() => phone.network.setCondition('offline'));
   await pressButton('Edit phone');
@@ -62,12 +63,30 @@ test('resolves a conflict that arose after the record was closed', async () => {
   await openSync();
   tenant.updateContact(contact.id, { phone: '555 010 0188' });
   act(() => phone.network.setCondition('online'));
+  await screen.findByText('Choose which to keep');
+  return { phone, tenant };
+}
+
+test('resolves a conflict', async () => {
+  const { tenant } = await renderConflict();
 
   await pressButton('Choose which to keep');
   await pressButton('Keep mine');
 
   expect(await screen.findByText('No changes waiting')).toBeOnTheScreen();
   expect(tenant.records.contacts).toMatchObject([{ phone: '555 010 0122' }]);
+});
+
+test('does not offer to discard a resolved edit unprompted when it is flagged', async () => {
+  const { phone } = await renderConflict();
+  phone.network.injectFault(/^PATCH /, { status: 500 }, 5);
+
+  await pressButton('Choose which to keep');
+  await pressButton('Keep mine');
+  await advanceTime(120_000);
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByText('Discard this change?')).not.toBeOnTheScreen();
 });
 
 describe('a flagged action', () => {

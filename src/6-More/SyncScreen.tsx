@@ -33,8 +33,11 @@ export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactEl
   const notices = useGetNoticesQuery().data;
   const [retryAction] = useRetryActionMutation();
   const [dismissNotice] = useDismissNoticeMutation();
-  const [selectedActionId, setSelectedActionId] = useState<string | null>(null);
-  const selectedAction = actions?.find(action => action.id === selectedActionId);
+  const [resolveConflict] = useResolveConflictMutation();
+  const [reviewedActionId, setReviewedActionId] = useState<string | null>(null);
+  const [discardedActionId, setDiscardedActionId] = useState<string | null>(null);
+  const reviewedAction = actions?.find(({ id }) => id === reviewedActionId);
+  const discardedAction = actions?.find(({ id }) => id === discardedActionId);
 
   const sections = useMemo(() => {
     function renderAction(action: PendingActionSummary): ReactElement {
@@ -42,8 +45,8 @@ export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactEl
         <ActionCard
           action={action}
           onRetry={() => void retryAction(action.id).unwrap().catch(showSaveFailure)}
-          onDiscard={() => setSelectedActionId(action.id)}
-          onReviewConflict={() => setSelectedActionId(action.id)}
+          onDiscard={() => setDiscardedActionId(action.id)}
+          onReviewConflict={() => setReviewedActionId(action.id)}
         />
       );
     }
@@ -88,8 +91,15 @@ export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactEl
           )
         }
       />
-      {selectedAction && (
-        <DecisionSheet action={selectedAction} onClose={() => setSelectedActionId(null)} />
+      {reviewedAction && (
+        <ConflictSheet
+          edit={reviewedAction}
+          onResolve={resolution => resolveConflict(resolution).unwrap()}
+          onClose={() => setReviewedActionId(null)}
+        />
+      )}
+      {discardedAction && (
+        <DiscardActionSheet action={discardedAction} onClose={() => setDiscardedActionId(null)} />
       )}
     </Screen>
   );
@@ -110,25 +120,13 @@ function SyncNowButton(): ReactElement {
   return <Button label="Sync now" isBusy={isLoading} onPress={() => void runSync()} />;
 }
 
-interface DecisionSheetProps {
+interface DiscardActionSheetProps {
   action: PendingActionSummary;
   onClose: () => void;
 }
 
-/** Asks which value to keep for a conflict, or confirms discarding a flagged action. */
-function DecisionSheet({ action, onClose }: DecisionSheetProps): ReactElement | null {
-  const [resolveConflict] = useResolveConflictMutation();
+function DiscardActionSheet({ action, onClose }: DiscardActionSheetProps): ReactElement {
   const [discardAction] = useDiscardActionMutation();
-
-  if (action.status !== 'flagged') {
-    return (
-      <ConflictSheet
-        edit={action}
-        onResolve={resolution => resolveConflict(resolution).unwrap()}
-        onClose={onClose}
-      />
-    );
-  }
   const dependentText =
     action.dependentCount > 0 ? ` and ${formatCount(action.dependentCount, 'related change')}` : '';
   return (

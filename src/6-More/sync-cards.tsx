@@ -56,7 +56,8 @@ export function ActionCard({
     >
       {content !== '' && (
         <Text
-          selectable
+          // Android draws no ellipsis on selectable text.
+          selectable={status !== 'waiting'}
           numberOfLines={status === 'waiting' ? 3 : undefined}
           style={textPresets.body}
         >

@@ -4,9 +4,8 @@ import type { MembershipStatus } from '../Api/generated';
 import { formatContactName, getDistinctCompany } from '../Formatting/names';
 import type { LocalContact } from '../Storage/contacts';
 import { palette } from '../theme';
-import { Avatar } from './Avatar';
 import { Chip, type ChipProps } from './Chip';
-import { RowCard } from './RowCard';
+import { PersonCard } from './PersonCard';
 
 const MEMBERSHIP_CHIPS: Record<MembershipStatus, ChipProps> = {
   active: { label: 'Active', color: palette.success },
@@ -28,13 +27,9 @@ export const ContactCard = memo(function ContactCard({
   contact,
   onPress,
 }: ContactCardProps): ReactElement {
-  const name = formatContactName(contact);
-
   return (
-    <RowCard
-      title={name}
-      subtitle={getDistinctCompany(contact)}
-      leading={<Avatar name={name} />}
+    <PersonCard
+      person={{ name: formatContactName(contact), company: getDistinctCompany(contact) }}
       trailing={<MembershipChip status={contact.membershipStatus} />}
       onPress={onPress && (() => onPress(contact))}
     />

@@ -6,6 +6,7 @@ import type { LocalContact } from '../Storage/contacts';
 import { Button } from './Button';
 import { ContactSearchResults } from './ContactSearchResults';
 import { PickerField } from './FieldForm/PickerField';
+import { EmptyState } from './screen-states';
 import { Sheet } from './Sheet';
 
 interface ContactPickerProps {
@@ -48,7 +49,12 @@ export function ContactPicker({
           onClose={() => setIsOpen(false)}
           footer={<Button label="Cancel" kind="outline" onPress={() => setIsOpen(false)} />}
         >
-          <ContactSearchResults search={search} onSelect={selectContact} autoFocus />
+          <ContactSearchResults
+            search={search}
+            onSelect={selectContact}
+            noContactsState={<EmptyState title="No contacts on this phone" />}
+            autoFocus
+          />
         </Sheet>
       )}
     </>

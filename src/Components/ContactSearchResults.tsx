@@ -15,6 +15,8 @@ interface ContactSearchResultsProps {
   onSelect: (contact: LocalContact) => void;
   /** Offered when nothing matches. */
   onCreate?: () => void;
+  /** Shown when the query is empty and the phone has no contacts. */
+  noContactsState: ReactElement;
   onRefresh?: () => Promise<unknown>;
   addButton?: AddButtonProps;
   autoFocus?: boolean;
@@ -25,11 +27,13 @@ export function ContactSearchResults({
   search,
   onSelect,
   onCreate,
+  noContactsState,
   onRefresh,
   addButton,
   autoFocus,
 }: ContactSearchResultsProps): ReactElement {
   const { appliedQuery, status, matches, closeMatches } = search;
+  const hasNoContacts = status === 'ready' && appliedQuery === '' && matches.length === 0;
   const sections = useMemo(() => {
     function renderItem(contact: LocalContact): ReactElement {
       return <ContactCard contact={contact} onPress={onSelect} />;
@@ -41,7 +45,7 @@ export function ContactSearchResults({
   }, [matches, closeMatches, onSelect]);
 
   function renderHeader(): ReactElement | undefined {
-    if (matches.length > 0) {
+    if (matches.length > 0 || hasNoContacts) {
       return undefined;
     }
     switch (status) {
@@ -52,7 +56,7 @@ export function ContactSearchResults({
       case 'ready':
         return (
           <EmptyState
-            title={appliedQuery === '' ? 'No contacts yet' : 'No matches'}
+            title="No matches"
             action={onCreate && { label: 'Create contact', onPress: onCreate }}
           />
         );
@@ -71,6 +75,7 @@ export function ContactSearchResults({
       <SectionedList
         sections={sections}
         header={renderHeader()}
+        emptyState={hasNoContacts ? noContactsState : undefined}
         scrollResetKey={appliedQuery}
         addButton={addButton}
         onRefresh={onRefresh}

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, type StyleProp, Text, type TextStyle } from 'react-native';
+import { type ReactElement } from 'react';
+import { type StyleProp, Text, type TextStyle } from 'react-native';
 
 import { textPresets } from '../theme';
+import { useAnnouncement } from './use-announcement';
 
 interface ErrorTextProps {
   message: string | null | undefined;
@@ -10,11 +11,7 @@ interface ErrorTextProps {
 
 /** Shows `message`, if there is one, and announces it to screen readers. */
 export function ErrorText({ message, style }: ErrorTextProps): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return message ? (
     <Text role="alert" style={[textPresets.error, style]}>

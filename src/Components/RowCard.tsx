@@ -9,6 +9,7 @@ import { SplitRow } from './SplitRow';
 interface RowContentProps {
   title: string;
   subtitle?: string | null;
+  maxSubtitleLines?: number;
   /** An avatar or icon. */
   leading?: ReactNode;
   /** A chip, amount or `Chevron`. */
@@ -16,7 +17,13 @@ interface RowContentProps {
 }
 
 /** The layout of a list row, for cards that need their own container. */
-export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactElement {
+export function RowContent({
+  title,
+  subtitle,
+  maxSubtitleLines,
+  leading,
+  trailing,
+}: RowContentProps): ReactElement {
   return (
     <View style={styles.row}>
       {leading}
@@ -24,7 +31,11 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
         <Text style={textPresets.cardTitle} numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? <Text style={textPresets.detail}>{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text style={textPresets.detail} numberOfLines={maxSubtitleLines}>
+            {subtitle}
+          </Text>
+        ) : null}
       </SplitRow>
     </View>
   );

@@ -17,7 +17,7 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElem
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: palette.divider, true: palette.accent }}

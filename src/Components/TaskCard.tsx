@@ -14,6 +14,8 @@ import { showSaveFailure, showToast } from './toasts';
 interface TaskCardProps {
   task: TaskListEntry;
   showsContact?: boolean;
+  /** False under an "Overdue" heading. */
+  showsOverdueChip?: boolean;
   /** The phone's `YYYY-MM-DD` date. */
   today: string;
   onPress: (task: TaskListEntry) => void;
@@ -24,6 +26,7 @@ interface TaskCardProps {
 export const TaskCard = memo(function TaskCard({
   task,
   showsContact = true,
+  showsOverdueChip = true,
   today,
   onPress,
   onSetDone,
@@ -53,7 +56,7 @@ export const TaskCard = memo(function TaskCard({
         <RowContent
           title={task.title}
           subtitle={joinDetails(dueText, showsContact && task.contactName)}
-          trailing={isOverdue && <Chip label="Overdue" color={palette.error} />}
+          trailing={showsOverdueChip && isOverdue && <Chip label="Overdue" color={palette.error} />}
         />
       </Card>
     </Card>

@@ -3,27 +3,31 @@ import { Pressable, type StyleProp, StyleSheet, Text, type TextStyle } from 'rea
 
 import { MIN_TOUCH_SIZE, palette, statePresets, textPresets } from '../theme';
 
-interface TextButtonProps {
+export interface LabeledAction {
   label: string;
   onPress: () => void;
-  accessibleName?: string;
+}
+
+interface TextButtonProps extends LabeledAction {
   labelStyle?: StyleProp<TextStyle>;
+  maxFontSizeMultiplier?: number;
 }
 
 export function TextButton({
   label,
   onPress,
-  accessibleName,
   labelStyle,
+  maxFontSizeMultiplier,
 }: TextButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={accessibleName}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && statePresets.pressed]}
     >
-      <Text style={[styles.label, labelStyle]}>{label}</Text>
+      <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[styles.label, labelStyle]}>
+        {label}
+      </Text>
     </Pressable>
   );
 }
@@ -35,5 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { ...textPresets.bodyBold, fontSize: 14, color: palette.accent },
+  label: { ...textPresets.bodyBold, fontSize: 14, color: palette.accent, textAlign: 'center' },
 });

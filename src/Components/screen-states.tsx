@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 
-import { palette, spacing, textPresets } from '../theme';
+import { palette, spacing, textPresets, MAX_HEADLINE_SCALE } from '../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconRing } from './IconRing';
-
-interface EmptyStateAction {
-  label: string;
-  onPress: () => void;
-}
+import type { LabeledAction } from './TextButton';
 
 interface EmptyStateProps {
   title: string;
   message?: string;
   /** Omit it where the keyboard or other content needs the height. */
   icon?: IconName;
-  action?: EmptyStateAction;
-  secondaryAction?: EmptyStateAction;
+  action?: LabeledAction;
+  secondaryAction?: LabeledAction;
 }
 
 export function EmptyState({
@@ -30,7 +26,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {icon && <IconRing icon={icon} />}
-      <Text role="heading" style={styles.title}>
+      <Text role="heading" maxFontSizeMultiplier={MAX_HEADLINE_SCALE} style={styles.title}>
         {title}
       </Text>
       {message !== undefined && <Text style={styles.message}>{message}</Text>}
@@ -43,7 +39,12 @@ export function EmptyState({
 export function LoadingState(): ReactElement {
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={palette.accent} aria-label="Loading" />
+      <ActivityIndicator
+        size="large"
+        color={palette.accent}
+        accessible
+        accessibilityLabel="Loading"
+      />
     </View>
   );
 }
@@ -69,14 +70,16 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   return query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />;
 }
 
-interface FirstSyncStateProps {
-  isSyncing: boolean;
+interface NotDownloadedStateProps {
+  isDownloading: boolean;
   onRetry: () => void;
 }
 
-/** Replaces an empty state until the data has been downloaded once, since it may not be empty. */
-export function FirstSyncState({ isSyncing, onRetry }: FirstSyncStateProps): ReactElement {
-  return isSyncing ? (
+export function NotDownloadedState({
+  isDownloading,
+  onRetry,
+}: NotDownloadedStateProps): ReactElement {
+  return isDownloading ? (
     <LoadingState />
   ) : (
     <EmptyState
@@ -85,6 +88,24 @@ export function FirstSyncState({ isSyncing, onRetry }: FirstSyncStateProps): Rea
       message="Connect to the internet to download it."
       action={{ label: 'Try again', onPress: onRetry }}
     />
+  );
+}
+
+interface SyncedEmptyStateProps extends EmptyStateProps {
+  syncStatus: { lastSyncedAt: string | null; isSyncing: boolean };
+  onSync: () => unknown;
+}
+
+/** The empty state of a list that sync fills. Before the first sync, it may not be empty. */
+export function SyncedEmptyState({
+  syncStatus,
+  onSync,
+  ...emptyState
+}: SyncedEmptyStateProps): ReactElement {
+  return syncStatus.lastSyncedAt === null ? (
+    <NotDownloadedState isDownloading={syncStatus.isSyncing} onRetry={onSync} />
+  ) : (
+    <EmptyState {...emptyState} />
   );
 }
 

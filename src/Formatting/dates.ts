@@ -14,6 +14,11 @@ export function toLocalDate(time: Date): string {
   return format(time, 'yyyy-MM-dd');
 }
 
+/** Returns the `YYYY-MM-DD` date on which `event` starts, in the phone's time zone. */
+export function getStartDate(event: { startsAt: string }): string {
+  return toLocalDate(parseISO(event.startsAt));
+}
+
 /** Formats an ISO timestamp as `10:42 AM`. */
 export function formatTime(timestamp: string): string {
   return format(parseISO(timestamp), 'h:mm a');

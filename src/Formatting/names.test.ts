@@ -1,4 +1,4 @@
-import { getDistinctCompany, getInitials } from './names';
+import { getDistinctCompany, getInitials, capitalizeWords } from './names';
 
 test.each([
   ['ana maria ruiz', 'AM'],
@@ -11,4 +11,12 @@ test.each([
 
 test('getDistinctCompany returns null for an organization', () => {
   expect(getDistinctCompany({ firstName: '', lastName: 'Acme', company: 'Acme' })).toBeNull();
+});
+
+test.each([
+  ['élodie roy', 'Élodie Roy'],
+  ['ana deLuca', 'Ana DeLuca'],
+  ['', ''],
+])('capitalizeWords(%j) returns %j', (text, expected) => {
+  expect(capitalizeWords(text)).toBe(expected);
 });

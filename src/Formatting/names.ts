@@ -22,3 +22,8 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Capitalizes the first letter of each word, for a name that was typed in a search field. */
+export function capitalizeWords(text: string): string {
+  return text.replace(/(^|\s)\S/g, wordStart => wordStart.toUpperCase());
+}

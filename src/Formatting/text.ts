@@ -14,6 +14,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that have text with a period, at which a screen reader pauses. */
+export function joinSentences(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join('. ');
+}
+
 /**
  * Trims typed or pasted text, and removes lone surrogates and control characters other than tab
  * and line feed, which the server refuses.

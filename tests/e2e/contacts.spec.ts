@@ -90,3 +90,15 @@ test('check 12: a note added offline syncs on reconnect and leaves the queue', a
 
   expect(await fetchNoteBodies(tenant, contact.id)).toEqual([NOTE_BODY]);
 });
+
+test("a long company name wraps within the contact's record", async ({ app }) => {
+  const company = 'Greater Riverbend Regional Association of Independent Manufacturers';
+  const tenant = await createServerTenant();
+  await tenant.addContact({ company });
+  await app.signIn(tenant.credentials);
+
+  await app.openContact('Ana Ruiz');
+
+  await expect(app.getText('Balance')).toBeVisible();
+  await expect(app.getText(company)).toBeInViewport({ ratio: 1 });
+});

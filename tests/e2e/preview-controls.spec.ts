@@ -15,7 +15,7 @@ test('a queued note survives a restart in airplane mode', async ({ app }) => {
   await app.openContact('Ana Ruiz');
   await app.getControl('Network').selectOption('offline');
   await app.addNote('Opening a second shop');
-  await expect(app.getText('Not synced')).toBeVisible();
+  await expect(app.getText('Waiting to sync')).toBeVisible();
 
   const restart = app.page.waitForEvent('load');
   await app.pressButton('Restart the app');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { createTestTenant } from '../support/fake-tenant';
 import { advanceTime, renderApp } from '../support/render-app';
@@ -199,4 +199,13 @@ describe('gating', () => {
 
     expect(await findHeading('Payments are turned off')).toBeVisible();
   });
+});
+
+test("keeps the amount input's frame constant, since Android reselects its text on layout", async () => {
+  await openInvoicePayment();
+  const { width, height } = StyleSheet.flatten(screen.getByLabelText('Amount').props.style);
+
+  await fillField('Amount', '1');
+
+  expect(screen.getByLabelText('Amount')).toHaveStyle({ width, height });
 });

@@ -180,6 +180,16 @@ describe('a firmware update', () => {
     expect(await screen.findByText('Updating the reader · 40%')).toBeVisible();
   });
 
+  test("keeps the offer's time estimate while it installs", async () => {
+    const { phone } = await openCardReader();
+    await pairReader(OPTIONAL_UPDATE_SERIAL_NUMBER);
+    await screen.findByText(/^It takes up to 2 minutes/);
+
+    act(() => phone.cardTerminal.emitEvent({ type: 'updateProgressed', progress: 0.4 }));
+
+    expect(await screen.findByText(/This can take up to 2 minutes/)).toBeVisible();
+  });
+
   test('that is required asks for a charged battery', async () => {
     const { phone } = await openCardReader();
     phone.cardTerminal.readersInRange.forEach(reader => (reader.batteryLevel = 0.3));

@@ -128,7 +128,7 @@ describe('after a card fails', () => {
 
     await recordCash();
 
-    expect(await screen.findByText('The card was charged after all')).toBeVisible();
+    expect(await screen.findByText('The cash was not recorded, so hand it back.')).toBeVisible();
     expect(records.transactions).toMatchObject([{ method: 'tap' }]);
   });
 });

@@ -69,7 +69,15 @@ describe('Receipt', () => {
     await fillField('Email receipt to', 'books@brightbakery.example');
     await pressButton('Done');
 
-    expect(await findHeading('Discard changes?')).toBeVisible();
+    expect(await findHeading('Skip the receipt?')).toBeVisible();
+  });
+
+  test('relabels Send as "Send again" once the receipt has been sent', async () => {
+    await payInvoice();
+
+    await pressButton('Send');
+
+    expect(await screen.findByText('Send again')).toBeVisible();
   });
 
   test('closes on Done once the typed address has been sent', async () => {

@@ -4,7 +4,7 @@ import type { Registration } from '../../../src/Api/generated';
 import type { EventFields } from '../../support/record-factories';
 import type { ServerTenant } from '../../support/server-tenant';
 
-/** The event starts in an hour, so it stays listed if the test runs past midnight. */
+/** The event starts in an hour, so sync downloads its attendees at any time of day. */
 export async function addUpcomingEvent(
   tenant: ServerTenant,
   registrations: Partial<Registration>[],
