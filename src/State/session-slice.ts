@@ -32,6 +32,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionStatus: (state): SessionState['status'] => state.status,
     selectTenant: (state): Tenant | null => state.profile?.tenant ?? null,
+    selectPaymentsEnabled: (state): boolean => state.profile?.tenant.paymentsEnabled ?? false,
     selectStaffUser: (state): StaffUser | null => state.profile?.staffUser ?? null,
     selectIsSessionExpired: (state): boolean => state.isExpired,
   },
@@ -39,5 +40,10 @@ export const sessionSlice = createSlice({
 
 export const { sessionStarted, profileDownloaded, sessionEnded } = sessionSlice.actions;
 
-export const { selectSessionStatus, selectTenant, selectStaffUser, selectIsSessionExpired } =
-  sessionSlice.selectors;
+export const {
+  selectSessionStatus,
+  selectTenant,
+  selectPaymentsEnabled,
+  selectStaffUser,
+  selectIsSessionExpired,
+} = sessionSlice.selectors;
