@@ -38,6 +38,28 @@ test('reschedules the event that has the same Event ID', async () => {
   ]);
 });
 
+test('reschedules an event from a file of only Event ID and Starts at', async () => {
+  await importEvents('E1,Gala,2030-01-17 18:00,,');
+
+  await admin.importCsv(staff, 'events', ['Event ID,Starts at', 'E1,2030-02-01 18:00']);
+
+  expect(await listRows(staff, 'events')).toMatchObject([
+    { name: 'Gala', starts_at: '2030-02-02T00:00:00.000Z' },
+  ]);
+});
+
+test.each(['E1', ''])('refuses a new event of ID "%s" without a Starts at column', async id => {
+  await expect(
+    admin.importCsv(staff, 'events', ['Event ID,Event name', `${id},Gala`]),
+  ).rejects.toThrow('Row 2 is a new record.\nNo column for startsAt');
+});
+
+test('reads the price Free as 0', async () => {
+  await importEvents(',Gala,2030-01-17 18:00,Member,Free');
+
+  expect(await listRows(staff, 'ticket_types')).toMatchObject([{ price_cents: 0 }]);
+});
+
 test('matches by name and local date, although the UTC date differs', async () => {
   await importEvents(',Gala,2030-01-17 17:00,,');
 

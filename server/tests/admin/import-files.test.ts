@@ -8,7 +8,7 @@ import {
   insertTenantWithStaff,
 } from '../support/factories.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createAdmin, listContactValues, writeTemporaryFile } from './admin-steps.js';
+import { createAdmin, listContactValues, listRows, writeTemporaryFile } from './admin-steps.js';
 import { buildWorkbook } from './build-workbook.js';
 
 const HEADER = 'ID,Last name,Company';
@@ -73,6 +73,10 @@ test('finds the tab delimiter under a title although every row has commas', asyn
   expect(summary).toContain('4 created');
 });
 
+test('finds the semicolon delimiter under a title although the file has only two columns', async () => {
+  expect(await importContacts(['Contact report', 'ID;Last name', '1;Ruiz'])).toContain('1 created');
+});
+
 test.each(['latin1', 'utf16le'])(
   'tells the operator to save a %s file as "CSV UTF-8" or xlsx',
   async encoding => {
@@ -120,6 +124,15 @@ describe('columns', () => {
     expect(await importContacts(['Last name,Title,Fax', 'Ruiz,Owner,'])).toContain(
       'Ignored columns: Title, Fax',
     );
+  });
+
+  test('finds a one-column header under a title that names a column', async () => {
+    const event = await insertEvent(staff);
+    const lines = ['Event:,Gala', 'Name', 'Ana Ruiz'];
+
+    const summary = await admin.importCsv(staff, 'registrations', lines, '--event', event.id);
+
+    expect(summary).toContain('1 created');
   });
 
   test('maps other headers with --column', async () => {
@@ -174,6 +187,18 @@ describe('xlsx', () => {
     await expect(importWorkbook('invoices', workbook)).rejects.toThrow(
       'Row 2, column "Paid": "#N/A"',
     );
+  });
+
+  test('reads a balance that a formula computed with floating-point error', async () => {
+    await insertContact(staff, { sourceId: '101' });
+    const workbook = buildWorkbook([
+      ['Invoice number', 'Contact ID', 'Total', 'Balance'],
+      [7014, 101, 100.1, 100.1 - 100],
+    ]);
+
+    await importWorkbook('invoices', workbook);
+
+    expect(await listRows(staff, 'invoices')).toMatchObject([{ paid_cents: 10_000 }]);
   });
 
   test('refuses a code that Excel has rounded to 15 digits', async () => {

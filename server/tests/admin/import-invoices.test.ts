@@ -78,10 +78,50 @@ test('leaves the paid amount alone when the file has no column for it', async ()
   expect(await getBalanceCents()).toBe(7000);
 });
 
-test('refuses a new invoice without a Paid or Balance column', async () => {
-  await expect(importInvoices(['Invoice number,Contact ID,Total', '7015,101,100'])).rejects.toThrow(
-    'needs a Paid or Balance column',
-  );
+describe('a file without a Paid or Balance column', () => {
+  function importStatus(word) {
+    return importInvoices(['Invoice number,Contact ID,Total,Status', `7015,101,100,${word}`]);
+  }
+
+  test.each([
+    ['', 0],
+    ['Open', 0],
+    ['Paid', 10_000],
+  ])('creates an invoice of status "%s" with %i cents paid', async (word, expectedCents) => {
+    await importStatus(word);
+
+    expect((await getInvoice('7015')).paid_cents).toBe(expectedCents);
+  });
+
+  test('warns that new invoices are unpaid', async () => {
+    expect(await importStatus('')).toContain('Warnings (1):\n  The file has no Paid or Balance');
+  });
+
+  test('reopens a paid invoice whose status is Open again', async () => {
+    await importStatus('Paid');
+
+    await importStatus('Open');
+
+    expect(await getInvoice('7015')).toMatchObject({ status: 'open', paid_cents: 0 });
+  });
+
+  test('refuses a partially paid invoice', async () => {
+    await expect(importStatus('Partially paid')).rejects.toThrow('needs a Paid or Balance column');
+  });
+});
+
+describe('a file of only invoice numbers and balances', () => {
+  test('updates a known invoice', async () => {
+    await importInvoices(['Invoice number,Balance', '7014,30']);
+
+    expect(await getInvoice()).toMatchObject({ total_cents: 10_000, paid_cents: 7000 });
+  });
+
+  test('cannot create an invoice', async () => {
+    await expect(importInvoices(['Invoice number,Balance', '7015,30'])).rejects.toThrow(
+      'Row 2 is a new record.\nNo column for contactId',
+    );
+  });
 });
 
 test('reads a credit balance as paid in full', async () => {
@@ -110,6 +150,7 @@ test('puts a changed balance in the contact change feed', async () => {
 
 test.each([
   ['1,999,100,100', 'Row 2, column "Contact ID": "999" is not the id of any contact'],
+  [',101,100,100', 'Row 2, column "Invoice number": "" is blank'],
   ['1,101,ten,100', 'Row 2, column "Total": "ten" is not an amount'],
   ['1,101,-100,0', 'Row 2, column "Total": "-100" is negative'],
   ['1,101,100,120', 'Row 2, column "Balance": "120" exceeds the total'],

@@ -115,6 +115,30 @@ test.each([
   expect(await getContact()).toMatchObject({ last_name: 'Ruiz', company: 'Bright Bakery' });
 });
 
+test('does not rename a person without a first name in a file of ID and Company', async () => {
+  await importContacts('ID,Last name', '2,Lee');
+
+  await importContacts('ID,Company', '2,Acme Tool');
+
+  expect(await getContact('2')).toMatchObject({ last_name: 'Lee', company: 'Acme Tool' });
+});
+
+test('renames an organization in a file of ID and Company', async () => {
+  await importContacts('ID,Company', '2,Acme');
+
+  await importContacts('ID,Company', '2,Acme Tool');
+
+  expect(await getContact('2')).toMatchObject({ last_name: 'Acme Tool', company: 'Acme Tool' });
+});
+
+test('keeps an address when the file has a city but no street column', async () => {
+  await importContacts('ID,Address,City', '1,18 Mill Street,Riverbend');
+
+  await importContacts('ID,City', '1,Riverbend');
+
+  expect((await getContact()).address).toBe('18 Mill Street, Riverbend');
+});
+
 test('clears a field whose cell is now blank', async () => {
   await importAna({ phone: '' });
 

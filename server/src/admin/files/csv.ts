@@ -34,8 +34,9 @@ export function parseCsv(bytes: Uint8Array, countKnownHeaders: HeaderCounter): s
 }
 
 /**
- * Returns the delimiter that yields the most known headers. papaparse's own guess favors rows of
- * equal width, so under a title row it prefers the commas inside addresses to tabs or semicolons.
+ * Returns the delimiter that yields the most known headers. papaparse's `delimitersToGuess` needs
+ * rows of equal width: beside a title or footer, it misses the tabs or semicolons of a file that has
+ * two columns, or that has commas in its addresses.
  */
 function chooseDelimiter(preview: string, countKnownHeaders: HeaderCounter): string | undefined {
   const headerCounts = DELIMITERS.map(delimiter => {

@@ -6,6 +6,8 @@ import type { Sheet } from './sheet.js';
 
 /** Excel keeps this many significant digits of a number and replaces the rest with zeros. */
 const EXCEL_PRECISION = 15;
+/** Further decimals are floating-point error, as in the 0.0999999999999943 of =100.1-100. */
+const MAX_DECIMAL_COUNT = 7;
 /** The reader allocates every cell between A1 and the farthest value, empty or not. */
 const MAX_CELL_COUNT = 25_000_000;
 const NON_EMPTY_CELL_PATTERN = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
@@ -14,7 +16,7 @@ const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*?\b)t="e"/g;
 export async function parseXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     checkUncompressedSize(bytes);
-    const sheets = await readXlsxFile(new Blob([prepareWorksheets(bytes)]));
+    const sheets = await readXlsxFile(prepareWorksheets(bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map(row => row.map(formatCell)),
@@ -92,7 +94,7 @@ function formatCell(cell: Row[number]): string {
   }
   if (typeof cell === 'number') {
     const hasLostDigits = Math.abs(cell) >= 10 ** EXCEL_PRECISION;
-    return hasLostDigits ? cell.toExponential() : String(Number(cell.toPrecision(EXCEL_PRECISION)));
+    return hasLostDigits ? cell.toExponential() : String(Number(cell.toFixed(MAX_DECIMAL_COUNT)));
   }
   return String(cell ?? '');
 }

@@ -22,6 +22,7 @@ export interface Table<Field extends string> {
   headerRowIndex: number;
   headers: string[];
   columnIndexes: Map<Field, number>;
+  columns: ColumnTable<Field>;
 }
 
 export async function readTable<Field extends string>(
@@ -37,13 +38,9 @@ export async function readTable<Field extends string>(
 /** Returns the sheet and header row that name the most fields. Throws if a column is missing. */
 function findTable<Field extends string>(
   sheets: Sheet[],
-  { aliases, requiredGroups }: ColumnTable<Field>,
+  columns: ColumnTable<Field>,
 ): Table<Field> {
-  function listMissingGroups(table: Table<Field>): Field[][] {
-    return requiredGroups.filter(group => !group.some(field => table.columnIndexes.has(field)));
-  }
-
-  const tables = sheets.flatMap(sheet => findHeaderRow(sheet, aliases) ?? []).sort(compareTables);
+  const tables = sheets.flatMap(sheet => findHeaderRow(sheet, columns) ?? []).sort(compareTables);
   const completeTables = tables.filter(table => listMissingGroups(table).length === 0);
   if (completeTables.length > 1) {
     const sheetNames = completeTables.map(table => table.sheet.name);
@@ -57,18 +54,32 @@ function findTable<Field extends string>(
     throw new CommandError('The file is empty.');
   }
 
-  const problems = listMissingGroups(table).map(group => {
-    const headers = quoteAll(group.flatMap(field => aliases[field]));
-    return `No column for ${group.join(' or ')}. Expected a header among ${headers}.`;
-  });
-  if (problems.length > 0) {
-    throw new CommandError(
-      `${problems.join('\n')}\nRow ${table.headerRowIndex + 1} has ${quoteAll(table.headers)}. ` +
-        'Map a column with --column FIELD=HEADER.',
-    );
+  const missingGroups = listMissingGroups(table);
+  if (missingGroups.length > 0) {
+    throw new CommandError(describeMissingColumns(table, missingGroups));
   }
   checkHeadersAreDistinct(table);
   return table;
+}
+
+function listMissingGroups<Field extends string>(table: Table<Field>): Field[][] {
+  return table.columns.requiredGroups.filter(
+    group => !group.some(field => table.columnIndexes.has(field)),
+  );
+}
+
+export function describeMissingColumns<Field extends string>(
+  { columns, headers, headerRowIndex }: Table<Field>,
+  missingGroups: Field[][],
+): string {
+  const problems = missingGroups.map(group => {
+    const aliases = quoteAll(group.flatMap(field => columns.aliases[field]));
+    return `No column for ${group.join(' or ')}. Expected a header among ${aliases}.`;
+  });
+  return (
+    `${problems.join('\n')}\nRow ${headerRowIndex + 1} has ${quoteAll(headers)}. ` +
+    'Map a column with --column FIELD=HEADER.'
+  );
 }
 
 export function listIgnoredHeaders(table: Table<string>): string[] {
@@ -111,7 +122,7 @@ function findField<Field extends string>(aliases: Record<Field, string[]>, name:
 
 function findHeaderRow<Field extends string>(
   sheet: Sheet,
-  aliases: Record<Field, string[]>,
+  columns: ColumnTable<Field>,
 ): Table<Field> | undefined {
   return sheet.rows
     .slice(0, MAX_HEADER_ROW_NUMBER)
@@ -119,7 +130,8 @@ function findHeaderRow<Field extends string>(
       sheet,
       headerRowIndex,
       headers: cells.map(cell => cell.trim()),
-      columnIndexes: mapHeaders(cells, aliases),
+      columnIndexes: mapHeaders(cells, columns.aliases),
+      columns,
     }))
     .filter(table => table.headers.some(header => header !== ''))
     .sort(compareTables)[0];
@@ -153,8 +165,12 @@ function checkHeadersAreDistinct({ headers, columnIndexes }: Table<string>): voi
   }
 }
 
+/** A title such as "Event, Gala" can name as many fields as a short header, but not the required ones. */
 function compareTables(first: Table<string>, second: Table<string>): number {
-  return second.columnIndexes.size - first.columnIndexes.size;
+  return (
+    second.columnIndexes.size - first.columnIndexes.size ||
+    listMissingGroups(first).length - listMissingGroups(second).length
+  );
 }
 
 function listFields<Field extends string>(aliases: Record<Field, string[]>): Field[] {

@@ -1,10 +1,7 @@
 import type { Table } from './columns.js';
+import { isFooter } from './footers.js';
 import type { ImportReport } from './import-report.js';
 import { SourceRow } from './source-row.js';
-
-const TOTALS_LABEL_PATTERN = /^(count\W*average\W*totals|(grand |sub-?)?totals?)(: ?[\d,]*)?$/i;
-const GENERATED_LABEL_PATTERN = /^generated:? (\d|(on|at|by)\b|\w+,? (\w+ )?\d)/i;
-const NUMBER_OR_BLANK_PATTERN = /^[\s$-]*([\d.(][\d\s$.,()%]*)?$/;
 
 /** Returns the rows below the header, without empty rows, repeated headers and report footers. */
 export function listDataRows<Field extends string>(
@@ -12,17 +9,20 @@ export function listDataRows<Field extends string>(
   report: ImportReport,
 ): SourceRow<Field>[] {
   const { sheet, headers, headerRowIndex } = table;
-  const mappedIndexes = [...table.columnIndexes.values()];
+  const fieldsByIndex = new Map([...table.columnIndexes].map(([field, index]) => [index, field]));
+  const lastRowIndex = sheet.rows.findLastIndex(cells => !cells.every(isBlank));
   const dataRows: SourceRow<Field>[] = [];
   for (const [rowIndex, cells] of sheet.rows.entries()) {
     if (rowIndex <= headerRowIndex || cells.every(isBlank)) {
       continue;
     }
     const row = new SourceRow(rowIndex + 1, cells, table, report);
-    const mappedCells = mappedIndexes.map(index => cells[index] ?? '');
-    if (isFooter(cells, mappedCells)) {
-      row.markSkipped(`report footer "${cells.filter(cell => !isBlank(cell)).join(' ')}"`);
-    } else if (mappedCells.every(isBlank)) {
+    const filledCells = cells
+      .map((cell, index) => ({ text: cell.trim(), field: fieldsByIndex.get(index) }))
+      .filter(cell => cell.text !== '');
+    if (isFooter(filledCells, rowIndex === lastRowIndex)) {
+      row.markSkipped(`report footer "${filledCells.map(cell => cell.text).join(' ')}"`);
+    } else if (filledCells.every(cell => cell.field === undefined)) {
       row.markSkipped('only ignored columns have values');
     } else if (headers.every((header, index) => header === (cells[index]?.trim() ?? ''))) {
       row.markSkipped('repeated header');
@@ -40,16 +40,4 @@ export function listDataRows<Field extends string>(
 
 function isBlank(cell: string): boolean {
   return cell.trim() === '';
-}
-
-/**
- * A footer has its label as its first text, and no other text in a mapped column. So members such
- * as Total Wine are imported, and a remark in an ignored column does not turn a footer into a record.
- */
-function isFooter(cells: string[], mappedCells: string[]): boolean {
-  const label = cells.find(cell => !NUMBER_OR_BLANK_PATTERN.test(cell)) ?? '';
-  return (
-    (TOTALS_LABEL_PATTERN.test(label.trim()) || GENERATED_LABEL_PATTERN.test(label.trim())) &&
-    mappedCells.every(cell => cell === label || NUMBER_OR_BLANK_PATTERN.test(cell))
-  );
 }

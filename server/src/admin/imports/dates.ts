@@ -12,8 +12,8 @@ const DATE_FORMATS = [
   'd-MMM-yyyy',
   'd-MMM-yy',
   'd MMMM yyyy',
-  'MMMM d yyyy',
-  'EEEE MMMM d yyyy',
+  'MMMM do yyyy',
+  'EEEE MMMM do yyyy',
 ];
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
@@ -24,6 +24,9 @@ const TIME_PATTERN =
 /** A date that a spreadsheet wrote as its number of days since 1899-12-30. */
 const SERIAL_DATE_PATTERN = /^[2-7]\d{4}(\.\d+)?$/;
 const SECONDS_PER_DAY = 24 * 60 * 60;
+
+/** date-fns parses slowly, and a long file repeats few dates. */
+const calendarDateCache = new Map<string, string>();
 
 interface WrittenTime {
   /** YYYY-MM-DD. */
@@ -64,8 +67,11 @@ function parseWrittenTime(cell: string): WrittenTime {
   const text = expandSerialDate(cell.normalize('NFKC').replace(/[\s,]+/g, ' '));
   const timeMatch = TIME_PATTERN.exec(text);
   const { hour = '0', minute = '0', second = '0', meridiem, offset } = timeMatch?.groups ?? {};
+  const dateText = text.slice(0, timeMatch?.index);
+  const date = calendarDateCache.get(dateText) ?? parseCalendarDate(dateText);
+  calendarDateCache.set(dateText, date);
   return {
-    date: parseCalendarDate(text.slice(0, timeMatch?.index)),
+    date,
     hour: convertTo24Hour(Number(hour), meridiem),
     minute: Number(minute),
     second: Number(second),

@@ -38,7 +38,6 @@ export async function runImport<Field extends string, Row>(
   for (const batch of iterateBatches(listDataRows(table, job.report), 'Validated', job)) {
     rows.push(...batch.flatMap(source => importer.parseRow(source, job) ?? []));
   }
-  checkNoErrors(job.report);
 
   async function createPlan(database: Queryable): Promise<MergePlan> {
     const plan = await importer.planMerge(database, rows, job);
@@ -46,7 +45,8 @@ export async function runImport<Field extends string, Row>(
     return plan;
   }
 
-  if (dryRun) {
+  // A file with errors is planned too, so that one message also names its unknown contacts and events.
+  if (dryRun || job.report.errors.length > 0) {
     const summary = formatSummary(importer.label, await createPlan(pool), job);
     return `${summary}Dry run: nothing was written.\n`;
   }
@@ -55,14 +55,14 @@ export async function runImport<Field extends string, Row>(
     await plan.applyChanges(write);
     return plan;
   });
-  await vacuumTables(pool, importer.tableNames, job);
+  await vacuumTables(pool, importer.vacuumTargets, job);
   return formatSummary(importer.label, appliedPlan, job);
 }
 
 /** Search needs fresh statistics and a visibility map. The import is committed by now. */
-async function vacuumTables(pool: Pool, tableNames: string[], job: ImportJob): Promise<void> {
+async function vacuumTables(pool: Pool, targets: string[], job: ImportJob): Promise<void> {
   try {
-    await pool.query(`VACUUM ANALYZE ${tableNames.join(', ')}`);
+    await pool.query(`VACUUM ANALYZE ${targets.join(', ')}`);
   } catch (error) {
     job.report.warnings.push(`VACUUM ANALYZE failed after the import: ${getErrorMessage(error)}`);
   }

@@ -1,5 +1,6 @@
+import { CommandError } from '../command-error.js';
 import { unescapeCell } from '../files/csv.js';
-import type { Table } from './columns.js';
+import { describeMissingColumns, type Table } from './columns.js';
 import type { ImportReport } from './import-report.js';
 import { CellError } from './values.js';
 
@@ -14,6 +15,8 @@ type CellParser<Value> = (cell: string) => Value;
  * give, which a merge leaves alone, and `null` for a blank cell, which clears the field.
  */
 export class SourceRow<Field extends string> {
+  hasErrors = false;
+
   constructor(
     readonly rowNumber: number,
     private readonly cells: string[],
@@ -23,6 +26,21 @@ export class SourceRow<Field extends string> {
 
   hasColumn(field: Field): boolean {
     return this.table.columnIndexes.has(field);
+  }
+
+  /** A field whose column is absent counts as blank. */
+  areBlank(fields: Field[]): boolean {
+    return fields.every(field => this.getCell(field) === '');
+  }
+
+  /** Throws unless the file has a column for each of `fields`, which creating a record requires. */
+  requireColumnsToCreate(fields: Field[]): void {
+    const missingGroups = fields.filter(field => !this.hasColumn(field)).map(field => [field]);
+    if (missingGroups.length > 0) {
+      throw new CommandError(
+        `Row ${this.rowNumber} is a new record.\n${describeMissingColumns(this.table, missingGroups)}`,
+      );
+    }
   }
 
   /** An unreadable value stops the import. */
@@ -42,13 +60,18 @@ export class SourceRow<Field extends string> {
   /** An unreadable value is left out with a warning. */
   readCellOrWarn<Value>(field: Field, parseCell: CellParser<Value>): Value | null | undefined {
     return this.applyParser(field, parseCell, problem =>
-      this.report.warnings.push(`${this.describeCell(field)} ${problem} and was left out.`),
+      this.addWarning(field, `${problem} and was left out`),
     );
   }
 
   /** `problem` completes a sentence that starts with the cell's value. */
   addError(field: Field, problem: string): void {
+    this.hasErrors = true;
     this.report.errors.push(`${this.describeCell(field)} ${problem}.`);
+  }
+
+  addWarning(field: Field, problem: string): void {
+    this.report.warnings.push(`${this.describeCell(field)} ${problem}.`);
   }
 
   addReviewItem(message: string): void {

@@ -13,13 +13,22 @@ export async function writeRecords<Value>(
   convertRecord: (record: Value) => unknown = record => record,
 ): Promise<void> {
   // Each batch is serialized while PostgreSQL is still writing the previous one.
-  let runningQuery: Promise<unknown> = Promise.resolve();
+  let runningQuery = Promise.resolve();
   for (const batch of iterateBatches(records, 'Wrote', job)) {
     const json = JSON.stringify(batch.map(convertRecord));
     await runningQuery;
-    runningQuery = write.client.query(sql, [write.tenantId, write.writeTime, json]);
+    runningQuery = writeBatch(write, sql, json);
   }
   await runningQuery;
+}
+
+/** With pg's promise API, every batch's `json` would stay in memory until a full garbage collection. */
+function writeBatch(write: TenantWrite, sql: string, json: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    write.client.query(sql, [write.tenantId, write.writeTime, json], error =>
+      error ? reject(error) : resolve(),
+    );
+  });
 }
 
 /**

@@ -11,6 +11,7 @@ import {
 } from './contact-rows.js';
 import { mergeContacts } from './merge-contacts.js';
 import {
+  CONTACTS_VACUUM_TARGET,
   listStoredContacts,
   saveContacts,
   saveImportedFields,
@@ -22,7 +23,7 @@ const COMPARED_FIELDS = [...MERGED_FIELDS, 'sourceId', 'organizationContactId'] 
 export const contactImporter: Importer<ContactField, ContactRow> = {
   label: 'Contacts',
   columns: CONTACT_COLUMNS,
-  tableNames: ['contacts'],
+  vacuumTargets: [CONTACTS_VACUUM_TARGET],
   parseRow: parseContactRow,
   planMerge: planContactMerge,
 };

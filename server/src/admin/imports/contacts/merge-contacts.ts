@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { ImportReport } from '../import-report.js';
-import type { Merge } from '../merge-plan.js';
+import { generateRecordId, type Merge } from '../merge-plan.js';
 import type { ContactFields, ContactRow } from './contact-rows.js';
 import { matchContacts } from './match-contacts.js';
 import { EMPTY_FIELDS, getFullName, mergeFields } from './merge-fields.js';
@@ -50,7 +49,7 @@ export function mergeContacts(
 
 function createNode(row: ContactRow | undefined, stored: StoredContact | undefined): ContactNode {
   const merged = stored ?? {
-    id: randomUUID(),
+    id: generateRecordId(),
     sourceId: null,
     organizationContactId: null,
     importedFields: null,
@@ -60,10 +59,12 @@ function createNode(row: ContactRow | undefined, stored: StoredContact | undefin
 }
 
 function linkOrganizations(nodes: ContactNode[]): void {
-  const nodesById = new Map(nodes.map(node => [node.stored?.id, node]));
-  const nodesBySourceId = new Map(
-    nodes.map(node => [node.row?.sourceId ?? node.stored?.sourceId, node]),
-  );
+  const nodesById = new Map<string | undefined, ContactNode>();
+  const nodesBySourceId = new Map<string | null | undefined, ContactNode>();
+  for (const node of nodes) {
+    nodesById.set(node.stored?.id, node);
+    nodesBySourceId.set(node.row?.sourceId ?? node.stored?.sourceId, node);
+  }
   for (const node of nodes) {
     const { row, stored } = node;
     if (row?.organizationSourceId) {
@@ -107,7 +108,7 @@ function mergeRow({ merged: contact, organization }: ContactNode, row: ContactRo
     { ...fileFields, ...getInheritedFields(organization, inherited) },
     message => row.source.addReviewItem(message),
   );
-  if (getFullName(merged) === '') {
+  if (getFullName(merged) === '' && !row.source.hasErrors) {
     row.source.addError('id', 'is not the id of any contact, and the row has no name');
   }
   merged.sourceId = row.sourceId ?? contact.sourceId;
@@ -116,19 +117,23 @@ function mergeRow({ merged: contact, organization }: ContactNode, row: ContactRo
   return merged;
 }
 
-/** A file without a last name column reads as organizations, which must not rename a known person. */
+/** Omits the values that would overwrite something for which the file has no column. */
 function getFileFields(
   { fields, source }: ContactRow,
   contact: StoredContact,
 ): Partial<ContactFields> {
-  if (source.hasColumn('lastName') || contact.firstName === '') {
-    return fields;
+  const fileFields = { ...fields };
+  if (!source.hasColumn('address') && contact.address !== null) {
+    fileFields.address = undefined;
   }
-  return {
-    ...fields,
-    lastName: undefined,
-    company: source.hasColumn('company') ? fields.company : undefined,
-  };
+  // Without a last name column, rows read as organizations, which must not rename a known person.
+  const hasOwnLastName = contact.lastName !== '' && contact.lastName !== contact.company;
+  const isPerson = contact.firstName !== '' || (hasOwnLastName && !source.hasColumn('name'));
+  if (isPerson && !source.hasColumn('lastName')) {
+    fileFields.lastName = undefined;
+    fileFields.company = source.hasColumn('company') ? fields.company : undefined;
+  }
+  return fileFields;
 }
 
 function refreshInheritedFields(node: ContactNode, report: ImportReport): StoredContact {

@@ -25,6 +25,9 @@ export type ContactIdentity = Pick<
   'id' | 'sourceId' | 'firstName' | 'lastName' | 'email'
 >;
 
+/** Queries filter and sort by these columns. Analyzing the others too takes twice as long. */
+export const CONTACTS_VACUUM_TARGET = 'contacts (tenant_id, id, search_text, updated_at)';
+
 export const UNKNOWN_CONTACT_PROBLEM = 'is not the id of any contact. Import that contact first';
 
 export function listStoredContacts(
@@ -57,7 +60,7 @@ export function listContactIdentities(
   );
 }
 
-const CONTACT_RECORDS = `json_to_recordset($3) AS record (id uuid, "sourceId" text,
+const CONTACT_RECORDS = `jsonb_to_recordset($3) AS record (id uuid, "sourceId" text,
   "firstName" text, "lastName" text, company text, email text, phone text, address text,
   "membershipStatus" text, "organizationContactId" uuid, "importedFields" jsonb, "searchText" text)`;
 
@@ -102,7 +105,7 @@ export async function saveImportedFields(
 ): Promise<void> {
   await write.client.query(
     `UPDATE contacts SET imported_fields = "importedFields"
-     FROM json_to_recordset($2) AS record (id uuid, "importedFields" jsonb)
+     FROM jsonb_to_recordset($2) AS record (id uuid, "importedFields" jsonb)
      WHERE tenant_id = $1 AND contacts.id = record.id`,
     [
       write.tenantId,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../../database/queries.js';
 import type { TenantWrite } from '../../../database/tenant-write.js';
 import type { TicketType } from '../../../events/event-schemas.js';
@@ -9,6 +8,7 @@ import { buildMatchKey, groupByKey, matchRows, removeRepeatedRows } from '../mat
 import {
   chooseValue,
   collectChanges,
+  generateRecordId,
   type Importer,
   type ImportJob,
   type Merge,
@@ -24,7 +24,7 @@ type EventGroup = [EventRow, ...EventRow[]];
 export const eventImporter: Importer<EventField, EventRow> = {
   label: 'Events',
   columns: EVENT_COLUMNS,
-  tableNames: ['events', 'ticket_types'],
+  vacuumTargets: ['events', 'ticket_types'],
   parseRow: parseEventRow,
   planMerge: planEventMerge,
 };
@@ -60,10 +60,10 @@ async function planEventMerge(
 }
 
 export function getNameAndDateKey(
-  { name, startsAt }: Pick<StoredEvent, 'name' | 'startsAt'>,
+  { name, startsAt }: Pick<EventRow, 'name' | 'startsAt'>,
   timeZone: string,
-): string {
-  return buildMatchKey(name, getLocalDate(startsAt, timeZone));
+): string | null {
+  return name && startsAt ? buildMatchKey(name, getLocalDate(startsAt, timeZone)) : null;
 }
 
 function matchEvents(
@@ -83,6 +83,9 @@ function matchEvents(
 
 function mergeEvent(group: EventGroup, stored: StoredEvent | undefined): StoredEvent {
   const reference = group.find(row => row.location) ?? group[0];
+  if (stored === undefined) {
+    reference.source.requireColumnsToCreate(['name', 'startsAt']);
+  }
   for (const row of group) {
     for (const field of ['name', 'startsAt', 'location'] as const) {
       if (row[field] && buildMatchKey(row[field]) !== buildMatchKey(reference[field])) {
@@ -95,10 +98,10 @@ function mergeEvent(group: EventGroup, stored: StoredEvent | undefined): StoredE
     }
   }
   return {
-    id: stored?.id ?? randomUUID(),
+    id: stored?.id ?? generateRecordId(),
     sourceId: reference.sourceId ?? stored?.sourceId ?? null,
-    name: reference.name,
-    startsAt: reference.startsAt,
+    name: reference.name ?? stored?.name ?? '',
+    startsAt: reference.startsAt ?? stored?.startsAt ?? '',
     location: chooseValue(reference.location, stored?.location),
   };
 }
@@ -108,13 +111,17 @@ function mergeTicketTypes(
   eventId: string,
   storedTicketTypes: Map<string, TicketType>,
 ): Merge<TicketType>[] {
-  const rows = removeRepeatedRows(group, 'ticketType', row => buildMatchKey(row.ticketTypeName));
+  const rows = removeRepeatedRows(
+    group,
+    'ticketType',
+    row => buildMatchKey(row.ticketTypeName) || null,
+  );
   return rows.flatMap(({ ticketTypeName: name, priceCents }) => {
     if (name === null) {
       return [];
     }
     const stored = storedTicketTypes.get(getTicketTypeKey({ eventId, name }));
-    const id = stored?.id ?? randomUUID();
+    const id = stored?.id ?? generateRecordId();
     return {
       stored,
       merged: { id, eventId, name, priceCents: chooseValue(priceCents, stored?.priceCents) },
@@ -131,7 +138,7 @@ async function saveEvents(
     write,
     `INSERT INTO events (tenant_id, updated_at, id, source_id, name, starts_at, location)
      SELECT $1, $2, *
-     FROM json_to_recordset($3)
+     FROM jsonb_to_recordset($3)
        AS record (id uuid, "sourceId" text, name text, "startsAt" timestamptz, location text)
      ON CONFLICT (tenant_id, id) DO UPDATE
      SET source_id = excluded.source_id, name = excluded.name, starts_at = excluded.starts_at,

@@ -19,14 +19,17 @@ export type EventField = keyof typeof EVENT_ALIASES;
 
 export const EVENT_COLUMNS: ColumnTable<EventField> = {
   aliases: EVENT_ALIASES,
-  requiredGroups: [['name'], ['startsAt']],
+  requiredGroups: [
+    ['id', 'name'],
+    ['id', 'startsAt'],
+  ],
 };
 
 export interface EventRow {
   source: SourceRow<EventField>;
   sourceId: string | null;
-  name: string;
-  startsAt: string;
+  name: string | undefined;
+  startsAt: string | undefined;
   location: string | null | undefined;
   ticketTypeName: string | null;
   priceCents: number | null | undefined;
@@ -35,6 +38,10 @@ export interface EventRow {
 /** Parses the name of an event, of its location or of a ticket type. */
 export const parseEventText = createTextParser(createRequiredTextSchema(300));
 
+export function parsePriceCents(cell: string): number {
+  return cell.toLowerCase() === 'free' ? 0 : parseCents(cell);
+}
+
 export function parseEventRow(source: SourceRow<EventField>, job: ImportJob): EventRow | null {
   const sourceId = source.readCell('id', parseIdentifier) ?? null;
   const name = source.readRequiredCell('name', parseEventText);
@@ -42,11 +49,14 @@ export function parseEventRow(source: SourceRow<EventField>, job: ImportJob): Ev
     parseTimestamp(cell, job.tenant.timeZone),
   );
   const location = source.readCell('location', parseEventText);
-  const priceCents = source.readCell('price', parseCents);
+  const priceCents = source.readCell('price', parsePriceCents);
   const ticketTypeName =
     source.readCell('ticketType', parseEventText) ??
     (typeof priceCents === 'number' ? DEFAULT_TICKET_TYPE_NAME : null);
-  if (name === undefined || startsAt === undefined) {
+  if (sourceId === null) {
+    source.requireColumnsToCreate(['name', 'startsAt']);
+  }
+  if (source.hasErrors) {
     return null;
   }
   return { source, sourceId, name, startsAt, location, ticketTypeName, priceCents };

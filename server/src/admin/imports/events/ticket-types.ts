@@ -38,7 +38,7 @@ export async function saveTicketTypes(
     `WITH saved AS (
        INSERT INTO ticket_types (tenant_id, id, event_id, name, price_cents)
        SELECT $1, *
-       FROM json_to_recordset($3)
+       FROM jsonb_to_recordset($3)
          AS record (id uuid, "eventId" uuid, name text, "priceCents" integer)
        ON CONFLICT (tenant_id, id) DO UPDATE
        SET name = excluded.name, price_cents = excluded.price_cents

@@ -19,76 +19,50 @@ export type InvoiceField = keyof typeof INVOICE_ALIASES;
 
 export const INVOICE_COLUMNS: ColumnTable<InvoiceField> = {
   aliases: INVOICE_ALIASES,
-  requiredGroups: [['number'], ['contactId'], ['total']],
+  requiredGroups: [['number'], ['total', 'paid', 'balance', 'dueDate', 'status']],
+};
+
+const STATUS_WORDS = {
+  open: ['Open', 'Unpaid', 'Overdue', 'Past due'],
+  partiallyPaid: ['Partially paid'],
+  paid: ['Paid', 'Fully paid'],
+  void: ['Void', 'Voided'],
 };
 
 export interface InvoiceRow {
   source: SourceRow<InvoiceField>;
   number: string;
-  contactSourceId: string;
-  totalCents: number;
-  paidCents: number | undefined;
+  contactSourceId: string | undefined;
+  totalCents: number | undefined;
+  paidCents: number | null | undefined;
+  balanceCents: number | null | undefined;
   dueDate: string | null | undefined;
   invoiceDate: string | null;
-  isVoid: boolean | undefined;
+  status: keyof typeof STATUS_WORDS | null | undefined;
 }
 
-const parseInvoiceStatus = createStatusParser({
-  open: ['Open', 'Unpaid', 'Partially paid', 'Overdue', 'Past due'],
-  paid: ['Paid', 'Fully paid'],
-  void: ['Void', 'Voided'],
-});
+const parseInvoiceStatus = createStatusParser(STATUS_WORDS);
 
 export function parseInvoiceRow(source: SourceRow<InvoiceField>): InvoiceRow | null {
-  const number = source.readRequiredCell('number', parseIdentifier);
-  const contactSourceId = source.readRequiredCell('contactId', parseIdentifier);
-  const totalCents = source.readRequiredCell('total', parseCents);
-  const paidCents = source.readCell('paid', parseCents);
-  const status = source.readCell('status', parseInvoiceStatus);
-  // A blank balance could mean either nothing paid or nothing owed, unless another cell decides.
-  const balanceCents =
-    source.hasColumn('paid') || status === 'paid' || status === 'void'
-      ? source.readCell('balance', parseSignedCents)
-      : source.readRequiredCell('balance', parseSignedCents);
-  const dueDate = source.readCell('dueDate', parseDate);
-  const invoiceDate = source.readCell('invoiceDate', parseDate) ?? null;
-  if (number === undefined || contactSourceId === undefined || totalCents === undefined) {
+  if (source.areBlank(['number', 'contactId', 'dueDate', 'invoiceDate', 'status'])) {
+    source.markSkipped('only amounts, as in a row of totals');
     return null;
   }
-
-  const row: InvoiceRow = {
+  const number = source.readRequiredCell('number', parseIdentifier);
+  const status = source.readCell('status', parseInvoiceStatus);
+  const row = {
     source,
-    number,
-    contactSourceId,
-    totalCents,
-    paidCents: getPaidCents(totalCents, balanceCents, paidCents, status === 'paid'),
-    dueDate,
-    invoiceDate,
-    isVoid: status === undefined ? undefined : status === 'void',
+    contactSourceId: source.readRequiredCell('contactId', parseIdentifier),
+    totalCents: source.readRequiredCell('total', parseCents),
+    paidCents: source.readCell('paid', parseCents),
+    // A blank balance could mean either nothing paid or nothing owed, unless another cell decides.
+    balanceCents:
+      source.hasColumn('paid') || status === 'paid' || status === 'void'
+        ? source.readCell('balance', parseSignedCents)
+        : source.readRequiredCell('balance', parseSignedCents),
+    dueDate: source.readCell('dueDate', parseDate),
+    invoiceDate: source.readCell('invoiceDate', parseDate) ?? null,
+    status,
   };
-  if ((balanceCents ?? 0) > totalCents) {
-    source.addError('balance', 'exceeds the total');
-  } else if (status === 'paid' && row.paidCents !== totalCents) {
-    source.addError('status', 'contradicts the amounts, which leave a balance');
-  }
-  return row;
-}
-
-/** The balance decides where there is one, because it also reflects credits and write-offs. */
-function getPaidCents(
-  totalCents: number,
-  balanceCents: number | null | undefined,
-  paidCents: number | null | undefined,
-  hasPaidStatus: boolean,
-): number | undefined {
-  if (typeof balanceCents === 'number') {
-    return totalCents - Math.max(balanceCents, 0);
-  }
-  if (typeof paidCents === 'number') {
-    return Math.min(paidCents, totalCents);
-  }
-  if (hasPaidStatus) {
-    return totalCents;
-  }
-  return paidCents === null ? 0 : undefined;
+  return number === undefined ? null : { number, ...row };
 }

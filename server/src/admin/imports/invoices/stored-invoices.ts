@@ -72,7 +72,10 @@ export function listInvoicePayments(
   );
 }
 
-/** Leaves `paid_cents` and `status` provisional: call `recomputeInvoices` afterwards. */
+/**
+ * Call `recomputeInvoices` afterwards. `paid_cents` and `status` are provisional, but right for an
+ * invoice without payments in the app, so that most rows are written only once.
+ */
 export async function saveInvoices(
   write: TenantWrite,
   invoices: StoredInvoice[],
@@ -81,15 +84,19 @@ export async function saveInvoices(
   await writeRecords(
     write,
     `INSERT INTO invoices (tenant_id, updated_at, id, number, contact_id, total_cents,
-       imported_paid_cents, unmatched_paid_cents, due_date, status)
+       imported_paid_cents, unmatched_paid_cents, due_date, paid_cents, status)
      SELECT $1, $2, id, number, "contactId", "totalCents", "importedPaidCents",
-            "unmatchedPaidCents", "dueDate", CASE WHEN "isVoid" THEN 'void' ELSE 'open' END
-     FROM json_to_recordset($3) AS record (id uuid, number text, "contactId" uuid,
+            "unmatchedPaidCents", "dueDate", least("totalCents", "importedPaidCents"),
+            CASE WHEN "isVoid" THEN 'void'
+                 WHEN "importedPaidCents" >= "totalCents" THEN 'paid'
+                 ELSE 'open'
+            END
+     FROM jsonb_to_recordset($3) AS record (id uuid, number text, "contactId" uuid,
        "totalCents" integer, "importedPaidCents" integer, "unmatchedPaidCents" integer,
        "dueDate" date, "isVoid" boolean)
      ON CONFLICT (tenant_id, id) DO UPDATE
-     SET contact_id = excluded.contact_id, total_cents = excluded.total_cents, paid_cents = 0,
-         imported_paid_cents = excluded.imported_paid_cents,
+     SET contact_id = excluded.contact_id, total_cents = excluded.total_cents,
+         paid_cents = excluded.paid_cents, imported_paid_cents = excluded.imported_paid_cents,
          unmatched_paid_cents = excluded.unmatched_paid_cents, due_date = excluded.due_date,
          status = excluded.status, closed_at = NULL, updated_at = $2`,
     invoices,
@@ -107,7 +114,7 @@ export async function savePostings(
     write,
     `UPDATE transactions
      SET posted_at = CASE WHEN "isPosted" THEN $2::timestamptz END
-     FROM json_to_recordset($3) AS record (id uuid, "isPosted" boolean)
+     FROM jsonb_to_recordset($3) AS record (id uuid, "isPosted" boolean)
      WHERE tenant_id = $1 AND transactions.id = record.id`,
     payments,
     job,

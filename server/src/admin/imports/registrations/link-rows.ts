@@ -38,18 +38,21 @@ function createEventFinder(events: StoredEvent[], { options, tenant }: ImportJob
   }
   const eventsByKey = groupByKey(events, event => getNameAndDateKey(event, tenant.timeZone));
   return ({ source, eventName, eventDate }) => {
-    if (eventName === undefined || eventDate === undefined) {
+    if (!source.hasColumn('eventName') || !source.hasColumn('eventDate')) {
       throw new CommandError(
         '--event is required, because the file lacks an "Event name" or "Event start date" column. See "events list".',
       );
     }
-    const [event, ...namesakes] = eventsByKey.get(buildMatchKey(eventName, eventDate)) ?? [];
+    if (eventName === undefined || eventDate === undefined) {
+      return null;
+    }
+    const [event, ...otherEvents] = eventsByKey.get(buildMatchKey(eventName, eventDate)) ?? [];
     if (event === undefined) {
       source.addError(
         'eventName',
         `is not an event on ${eventDate}. Import that event first, or pass --event`,
       );
-    } else if (namesakes.length > 0) {
+    } else if (otherEvents.length > 0) {
       source.addError('eventName', `names several events on ${eventDate}. Pass --event`);
     }
     return event?.id ?? null;

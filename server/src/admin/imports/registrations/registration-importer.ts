@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../../database/queries.js';
 import type { TicketType } from '../../../events/event-schemas.js';
 import { generateTicketCode } from '../../../events/registration-queries.js';
@@ -16,6 +15,7 @@ import { removeRepeatedRows } from '../matching.js';
 import {
   chooseValue,
   collectChanges,
+  generateRecordId,
   type Importer,
   type ImportJob,
   type MergePlan,
@@ -37,7 +37,7 @@ import {
 export const registrationImporter: Importer<RegistrationField, RegistrationRow> = {
   label: 'Registrations',
   columns: REGISTRATION_COLUMNS,
-  tableNames: ['registrations', 'ticket_types'],
+  vacuumTargets: ['registrations', 'ticket_types'],
   parseRow: parseRegistrationRow,
   planMerge: planRegistrationMerge,
 };
@@ -92,7 +92,12 @@ function findOrAddTicketType(
   if (stored !== undefined) {
     return stored;
   }
-  const ticketType = newTicketTypes.get(key) ?? { id: randomUUID(), eventId, name, priceCents };
+  const ticketType = newTicketTypes.get(key) ?? {
+    id: generateRecordId(),
+    eventId,
+    name,
+    priceCents,
+  };
   if (priceCents !== null) {
     ticketType.priceCents = Math.max(priceCents, ticketType.priceCents ?? 0);
   }
@@ -112,7 +117,7 @@ function mergeRegistration(
     );
   }
   return {
-    id: stored?.id ?? randomUUID(),
+    id: stored?.id ?? generateRecordId(),
     eventId: row.eventId,
     contactId: row.contactId ?? stored?.contactId ?? null,
     name: row.name,

@@ -2,16 +2,10 @@ import { newWalkUpSchema } from '../../../events/registration-schemas.js';
 import type { ColumnTable } from '../columns.js';
 import { parseCompany, parseFirstName, parseLastName } from '../contacts/contact-rows.js';
 import { parseDate } from '../dates.js';
-import { parseEventText } from '../events/event-rows.js';
+import { parseEventText, parsePriceCents } from '../events/event-rows.js';
 import type { ImportJob } from '../merge-plan.js';
 import type { SourceRow } from '../source-row.js';
-import {
-  createStatusParser,
-  createTextParser,
-  parseCents,
-  parseEmail,
-  parseIdentifier,
-} from '../values.js';
+import { createStatusParser, createTextParser, parseEmail, parseIdentifier } from '../values.js';
 
 const REGISTRATION_ALIASES = {
   eventName: ['Event name', 'Event'],
@@ -71,13 +65,14 @@ export function parseRegistrationRow(
     email: source.readCellOrWarn('email', parseEmail),
     contactSourceId: source.readCell('contactId', parseIdentifier) ?? null,
     ticketTypeName: source.readCell('ticketType', parseEventText) ?? null,
-    priceCents: source.readCell('price', parseCents) ?? null,
+    priceCents: source.readCell('price', parsePriceCents) ?? null,
     qrCode: source.readCell('qrCode', parseIdentifier) ?? null,
     status: status === null ? 'registered' : status,
   };
   return name === undefined ? null : { ...row, name };
 }
 
+/** A seat that a company has not yet assigned takes the company's name. */
 function readName(source: SourceRow<RegistrationField>): string | undefined {
   const nameParts = [
     source.readCell('firstName', parseFirstName),
@@ -85,6 +80,10 @@ function readName(source: SourceRow<RegistrationField>): string | undefined {
   ];
   if (nameParts.some(Boolean)) {
     return nameParts.filter(Boolean).join(' ');
+  }
+  if (source.areBlank(['name', 'firstName', 'lastName']) && !source.areBlank(['company'])) {
+    source.addWarning('company', 'is also used as the name, because the row has none');
+    return source.readRequiredCell('company', parseFullName);
   }
   const field = (['name', 'lastName'] as const).find(name => source.hasColumn(name)) ?? 'firstName';
   return source.readRequiredCell(field, parseFullName);

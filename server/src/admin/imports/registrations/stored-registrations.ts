@@ -41,7 +41,7 @@ export function listStoredRegistrations(
   );
 }
 
-const REGISTRATION_RECORDS = `json_to_recordset($3) AS record (id uuid, "eventId" uuid,
+const REGISTRATION_RECORDS = `jsonb_to_recordset($3) AS record (id uuid, "eventId" uuid,
   "contactId" uuid, name text, company text, email text, "ticketTypeId" uuid, "qrCode" text,
   status text, "isCodeGenerated" boolean)`;
 
