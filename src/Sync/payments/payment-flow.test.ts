@@ -75,6 +75,19 @@ test('takes a new id after the payment has expired on the server', async () => {
   expect(getStep()).toMatchObject({ status: 'succeeded' });
 });
 
+test('takes a new id for the original amount after an unconfirmed cancellation', async () => {
+  const { phone } = await startPhoneOnFakeBackend();
+  const { flow, getStep } = startFlow(phone);
+  phone.services.cardTerminal.nextOutcome = 'decline';
+  await flow.submitPayment(buildTerms({ amountCents: 500 }));
+  phone.network.injectFault(/cancel$/, 'lose-response');
+  await flow.submitPayment(buildTerms({ amountCents: 700 }));
+
+  await flow.submitPayment(buildTerms({ amountCents: 500 }));
+
+  expect(getStep()).toMatchObject({ status: 'succeeded' });
+});
+
 test('under any faults, a flow records at most one transaction and never hides it', async () => {
   const attemptArbitrary = fc.record({
     method: fc.constantFrom('tap', 'tap', 'cash'),

@@ -100,8 +100,7 @@ export class PaymentFlow {
   cancelPayment(): Promise<void> {
     return this.runDecision(async (payment, onProgress) => {
       onProgress('canceling');
-      this.payment = { ...payment, isAbandoned: true };
-      return requestCancellation(this.context, payment);
+      return this.abandonPayment(payment);
     });
   }
 
@@ -145,6 +144,12 @@ export class PaymentFlow {
     }
   }
 
+  /** The id is not reused even without a response, because the cancellation may still arrive. */
+  private abandonPayment(payment: UnfinishedPayment): Promise<PaymentOutcome> {
+    this.payment = { ...payment, isAbandoned: true };
+    return requestCancellation(this.context, payment);
+  }
+
   private isNotCharged(): boolean {
     return this.step === null || this.step.status === 'notCharged';
   }
@@ -156,7 +161,7 @@ export class PaymentFlow {
     const { context } = this;
     if (this.payment !== null && !canReusePayment(this.payment, terms)) {
       onProgress('canceling');
-      const outcome = await requestCancellation(context, this.payment);
+      const outcome = await this.abandonPayment(this.payment);
       if (outcome.status !== 'notCharged') {
         return outcome.status === 'succeeded' ? outcome : createFailure('cancellation_unconfirmed');
       }
