@@ -80,7 +80,7 @@ export function cleanQuery(query: string): string {
 /** A record matches `query` if every returned word is a substring of its search text. */
 export function splitSearchWords(query: string): string[] {
   return normalizeText(cleanQuery(query))
-    .split(/\s+/)
+    .split(/,?\s+/)
     .map(word => (PHONE_NUMBER.test(word) ? getNationalDigits(word) : word))
     .filter(Boolean);
 }

@@ -27,6 +27,7 @@ export const SEARCH_CASES: [string, string[]][] = [
   ['o’neil', ["Kate O'Neil", 'Liam O’Neil']],
   ['oneil', ["Kate O'Neil", 'Liam O’Neil']],
   ['ruiz ana', ['Ana Ruiz']],
+  ['ruiz, ana', ['Ana Ruiz']],
   ['ana bright', ['Ana Ruiz']],
   ['ana wright', []],
   ['bright', ['Ana Ruiz']],
