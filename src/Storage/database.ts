@@ -31,6 +31,8 @@ const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
   // nitro-sqlite's default for WAL can lose the last commits when the battery dies.
   'synchronous = FULL',
+  // In database pages. At the default of 1,000, each commit of a large download forces a checkpoint.
+  'wal_autocheckpoint = 4000',
   // In KiB. The indexes of 50,000 contacts fit, so a search does not read the file.
   'cache_size = -16000',
 ];
