@@ -14,6 +14,15 @@ import {
   updateRecord,
 } from './tenant-records';
 
+export const BLANK_CONTACT_FIELDS = {
+  firstName: '',
+  lastName: '',
+  company: null,
+  email: null,
+  phone: null,
+  address: null,
+};
+
 const SEARCH_RESULT_LIMIT = 50;
 
 type EditedContact = Omit<Api.Contact, 'searchText' | 'updatedAt' | 'updatedBy' | 'updatedByName'>;
@@ -55,12 +64,7 @@ export const contactRoutes = [
     const contact = completeContact(context, {
       id: generateUuid(),
       tenantId: context.records.tenant.id,
-      firstName: '',
-      lastName: '',
-      company: null,
-      email: null,
-      phone: null,
-      address: null,
+      ...BLANK_CONTACT_FIELDS,
       membershipStatus: 'none',
       balanceCents: 0,
       organizationContactId: null,

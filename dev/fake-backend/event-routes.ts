@@ -22,7 +22,7 @@ const CHECK_IN_ERROR_CODES = {
   pending_payment: 'payment_required',
 } as const;
 
-export const NO_CHECK_IN = {
+const NO_CHECK_IN = {
   checkInId: null,
   checkedInAt: null,
   checkedInBy: null,

@@ -13,11 +13,11 @@ import type { CardOutcome, PresentCard } from './present-card';
  */
 export type CollectionBehavior = CardOutcome | 'wait' | 'hang';
 
-export interface FakeReader extends CardReader {
+interface FakeReader extends CardReader {
   update: 'none' | 'optional' | 'required';
 }
 
-export interface FakeCardTerminalOptions {
+interface FakeCardTerminalOptions {
   presentCard: PresentCard;
   /** How long each simulated step takes. With the default of 0, no timer is used. */
   stepDelayMs?: number;

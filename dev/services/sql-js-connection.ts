@@ -1,6 +1,7 @@
 import type { Database } from 'sql.js';
 
 import type { SqlDatabase, SqlExecutor, SqlValue } from '../../src/Services/sqlite';
+import { createSerialExecutor } from '../../src/Sync/payments/serial-executor';
 
 const LITERAL_COMMENT_OR_QUOTED_NAME = /'[^']*'|--.*|"([^"]*)"/g;
 const SQL_JS_ONLY_FEATURE =
@@ -41,7 +42,7 @@ function runStatement<Row>(database: Database, sql: string, parameters?: SqlValu
 export class SqlJsConnection implements SqlDatabase {
   private state: 'open' | 'closed' | 'killed' = 'open';
   private isInTransaction = false;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialExecutor();
 
   constructor(
     private readonly database: Database,
@@ -53,7 +54,7 @@ export class SqlJsConnection implements SqlDatabase {
   }
 
   execute<Row = never>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
-    return this.enqueueOperation(async () => {
+    return this.runSerially(async () => {
       const rows = await this.runWhileOpen(() => runStatement<Row>(this.database, sql, parameters));
       this.onCommit();
       return rows;
@@ -69,7 +70,7 @@ export class SqlJsConnection implements SqlDatabase {
           : this.runWhileOpen(() => runStatement(this.database, sql, parameters)),
     };
 
-    return this.enqueueOperation(async () => {
+    return this.runSerially(async () => {
       await this.runTransactionCommand('BEGIN');
       let result: Result;
       try {
@@ -87,7 +88,7 @@ export class SqlJsConnection implements SqlDatabase {
   }
 
   close(): Promise<void> {
-    return this.enqueueOperation(() =>
+    return this.runSerially(() =>
       this.runWhileOpen(() => {
         this.state = 'closed';
       }),
@@ -101,12 +102,6 @@ export class SqlJsConnection implements SqlDatabase {
       this.isInTransaction = false;
     }
     this.state = 'killed';
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   private runTransactionCommand(command: 'BEGIN' | 'COMMIT' | 'ROLLBACK'): Promise<void> {

@@ -1,7 +1,7 @@
 import { createFakeBackend } from '../../dev/fake-backend/fake-backend';
 import { createTestTenant } from '../../tests/support/fake-tenant';
+import { createFakeBackendPhone } from '../../tests/support/test-phones';
 import {
-  createFakeBackendPhone,
   SimulatedPhone,
   startPhoneOnFakeBackend,
   startPhoneWithContact,

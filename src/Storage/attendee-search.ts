@@ -1,11 +1,11 @@
 import type { SqlValue } from '../Services/sqlite';
+import { PAGE_SIZE, type PageCursor } from './page-cursor';
 import {
   type Attendee,
   getAttendeesById,
   listPendingWalkUps,
   type UserCache,
 } from './registrations';
-import { PAGE_SIZE, type PageCursor } from './page-cursor';
 import { splitSearchWords } from './search-text';
 
 export interface AttendeeSearch {

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../Services/sqlite';
 /** `all` is a full sync; the suffixes are an event id and a contact id. */
 export type DownloadName = 'all' | 'contacts' | `registrations/${string}` | `contacts/${string}`;
 
-export interface DownloadState {
+interface DownloadState {
   /** Where a change feed resumes. */
   cursor: string | null;
   /** When the download last reached its end; null if it never has. */

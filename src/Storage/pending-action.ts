@@ -76,7 +76,7 @@ export type PendingAction<Kind extends ActionKind = ActionKind> = Extract<
 
 export type ActionStatus = 'waiting' | 'flagged' | 'conflict';
 
-export const MAX_ATTEMPTS = 5;
+const MAX_ATTEMPTS = 5;
 
 export function getActionStatus(action: PendingAction): ActionStatus {
   if (action.conflicts.length > 0) {

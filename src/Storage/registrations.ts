@@ -123,14 +123,3 @@ export async function listPendingWalkUps(
     .filter(action => action.payload.eventId === eventId)
     .map(action => buildWalkUpAttendee(action, staffUser));
 }
-
-export async function hasCachedPayment(
-  executor: SqlExecutor,
-  registrationId: string,
-): Promise<boolean> {
-  const rows = await executor.execute<{ id: string }>(
-    "SELECT id FROM transactions WHERE record ->> 'registrationId' = ? LIMIT 1",
-    [registrationId],
-  );
-  return rows.length > 0;
-}

@@ -21,3 +21,14 @@ export function listDayTransactions(executor: SqlExecutor, date: string): Promis
     [startTime, endTime],
   );
 }
+
+export async function hasRegistrationTransaction(
+  executor: SqlExecutor,
+  registrationId: string,
+): Promise<boolean> {
+  const rows = await executor.execute<{ id: string }>(
+    "SELECT id FROM transactions WHERE record ->> 'registrationId' = ? LIMIT 1",
+    [registrationId],
+  );
+  return rows.length > 0;
+}

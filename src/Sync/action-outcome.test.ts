@@ -1,14 +1,11 @@
-import { createTestTenant } from '../../tests/support/fake-tenant';
 import { buildEventWalkUp, startPhoneAtEvent } from '../../tests/sync/event-phones';
-import { startPhoneOnFakeBackend } from '../../tests/sync/simulated-phone';
 import { buildCheckIn } from './action-builders';
 
 jest.useFakeTimers();
 
 async function startPhoneWithOfflineCheckIn() {
-  const tenant = createTestTenant();
-  const registration = tenant.addRegistration({ eventId: tenant.addEvent().id });
-  const { phone } = await startPhoneOnFakeBackend(tenant);
+  const { phone, tenant, registrations } = await startPhoneAtEvent([{}]);
+  const [registration] = registrations;
   phone.network.setCondition('offline');
   await phone.session.queue.enqueue(buildCheckIn(registration));
   return { phone, tenant, registration };

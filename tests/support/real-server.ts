@@ -4,7 +4,7 @@ import path from 'node:path';
 
 export const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
-export interface RealServer {
+interface RealServer {
   apiUrl: string;
   /** Serves the server's test factories and the SMTP sink's messages. */
   controlUrl: string;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { BLANK_CONTACT_FIELDS } from '../../dev/fake-backend/contact-routes';
 import type { StoredEvent } from '../../dev/fake-backend/tenant-records';
 import type * as Api from '../../src/Api/generated';
 import { buildContactSearchText } from '../../src/Storage/search-text';
@@ -45,12 +46,9 @@ export function buildContact(fields: Partial<Api.Contact> = {}): Api.Contact {
   const contact: Omit<Api.Contact, 'searchText'> = {
     id: randomUUID(),
     tenantId: randomUUID(),
+    ...BLANK_CONTACT_FIELDS,
     firstName: 'Ana',
     lastName: 'Ruiz',
-    company: null,
-    email: null,
-    phone: null,
-    address: null,
     membershipStatus: 'none',
     balanceCents: 0,
     organizationContactId: null,

@@ -1,15 +1,15 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createFakeBackend, type FakeBackend } from '../../dev/fake-backend/fake-backend';
-import { FakeCardTerminal } from '../../dev/services/fake-card-terminal';
-import { createFakePhone, type FakePhone } from '../../dev/services/fake-phone';
+import { createFakeBackend } from '../../dev/fake-backend/fake-backend';
+import type { FakePhone } from '../../dev/services/fake-phone';
 import type { Credentials } from '../../src/Api/generated';
 import { App } from '../../src/App';
 import { downloadApi } from '../../src/State/download-endpoints';
 import { closeSession, signIn } from '../../src/State/session-thunks';
 import { createStore } from '../../src/State/store';
 import { createTestTenant, type TestTenant } from './fake-tenant';
+import { createFakeBackendPhone } from './test-phones';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -31,14 +31,6 @@ interface RenderAppOptions {
   isSignedIn?: boolean;
   /** Runs after that sign-in, just before the launch. */
   configurePhone?: (phone: FakePhone) => void;
-}
-
-function createPhone(backend: FakeBackend) {
-  return createFakePhone({
-    apiUrl: backend.apiUrl,
-    serverAdapter: backend.httpAdapter,
-    cardTerminal: new FakeCardTerminal({ presentCard: backend.presentCard }),
-  });
 }
 
 async function storeSession(phone: FakePhone, credentials: Credentials) {
@@ -70,7 +62,7 @@ export async function renderApp({
   configurePhone,
 }: RenderAppOptions = {}) {
   const backend = createFakeBackend(tenant.records);
-  const phone = createPhone(backend);
+  const phone = createFakeBackendPhone(backend);
   // Loading sql.js takes real time, for which a query on fake timers would not wait.
   await (await phone.sqlite.openDatabase('preload.sqlite')).close();
   if (isSignedIn) {

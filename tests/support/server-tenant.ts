@@ -5,7 +5,7 @@ import { type Client, createClient } from '../../src/Api/generated/client';
 import { getRealServer } from './real-server';
 import type { EventFields } from './record-factories';
 
-export interface ServerSession extends Api.Session {
+interface ServerSession extends Api.Session {
   credentials: Api.Credentials;
   /** Sends the access token. Pass it to the generated calls, which then throw on an error status. */
   client: Client;

@@ -6,8 +6,8 @@ import { buildWalkUp } from '../../src/Sync/action-builders';
 import { checkInByCode } from '../../src/Sync/events/check-in';
 import { createTestTenant } from '../support/fake-tenant';
 import type { EventFields } from '../support/record-factories';
-import { createServerPhone } from '../support/server-phone';
 import { createServerTenant } from '../support/server-tenant';
+import { createServerPhone } from '../support/test-phones';
 import { type SimulatedPhone, startPhone, startPhoneOnFakeBackend } from './simulated-phone';
 
 export const CHECK_IN_ROUTE = /^POST .*check-in$/;

@@ -1,8 +1,8 @@
 import { getContact, getPayment } from '../../src/Api/generated';
 import { listUnfinishedPayments } from '../../src/Storage/unfinished-payments';
 import { buildTerms, startFlow } from '../payments/simulated-flow';
-import { createServerPhone } from '../support/server-phone';
 import { createServerTenant } from '../support/server-tenant';
+import { createServerPhone } from '../support/test-phones';
 import { startPhone } from './simulated-phone';
 
 /** Starts a phone and a flow on the real server. `terms` pay a $100.00 invoice in full by tap. */

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import * as Api from '../../src/Api/generated';
 import { formatContactName } from '../../src/Formatting/names';
 import { cleanQuery } from '../../src/Storage/search-text';
-import { createServerPhone } from '../support/server-phone';
 import { createServerTenant } from '../support/server-tenant';
+import { createServerPhone } from '../support/test-phones';
 import { SEARCH_CASES, SEARCH_CONTACTS } from './search-cases';
 import { startPhone } from './simulated-phone';
 

@@ -1,6 +1,6 @@
-import { createFakeBackend, type FakeBackend } from '../../dev/fake-backend/fake-backend';
-import { FakeCardTerminal } from '../../dev/services/fake-card-terminal';
-import { createFakePhone, type FakePhone } from '../../dev/services/fake-phone';
+import { BLANK_CONTACT_FIELDS } from '../../dev/fake-backend/contact-routes';
+import { createFakeBackend } from '../../dev/fake-backend/fake-backend';
+import type { FakePhone } from '../../dev/services/fake-phone';
 import type { Credentials } from '../../src/Api/generated';
 import { contactApi } from '../../src/State/contact-endpoints';
 import { queueApi } from '../../src/State/queue-endpoints';
@@ -11,15 +11,7 @@ import { taskApi } from '../../src/State/task-endpoints';
 import type { ContactFields, TaskFields } from '../../src/Storage/pending-action';
 import { downloadContactRecord } from '../../src/Sync/contact-downloads';
 import { createTestTenant, type TestTenant } from '../support/fake-tenant';
-
-const BLANK_CONTACT = {
-  firstName: '',
-  lastName: '',
-  company: null,
-  email: null,
-  phone: null,
-  address: null,
-};
+import { createFakeBackendPhone } from '../support/test-phones';
 
 /** Query options that read SQLite once, whatever RTK Query has cached. */
 export const READ_ONCE = { subscribe: false, forceRefetch: true };
@@ -104,7 +96,7 @@ export class SimulatedPhone {
 
   createContact(fields: Partial<ContactFields>) {
     const { initiate } = contactApi.endpoints.createContact;
-    return this.store.dispatch(initiate({ ...BLANK_CONTACT, ...fields })).unwrap();
+    return this.store.dispatch(initiate({ ...BLANK_CONTACT_FIELDS, ...fields })).unwrap();
   }
 
   /** Resolves to the contact as the user saw it before the edit. */
@@ -180,11 +172,6 @@ export async function startPhone(services: FakePhone, credentials: Credentials) 
     throw new Error(`Sign-in as ${credentials.username} failed with ${failure}`);
   }
   return phone;
-}
-
-export function createFakeBackendPhone({ apiUrl, httpAdapter, presentCard }: FakeBackend) {
-  const cardTerminal = new FakeCardTerminal({ presentCard });
-  return createFakePhone({ apiUrl, serverAdapter: httpAdapter, cardTerminal });
 }
 
 /** Serves `tenant` from a fake backend, and starts a phone for its first staff user. */

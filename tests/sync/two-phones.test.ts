@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 
-import { FakeCardTerminal } from '../../dev/services/fake-card-terminal';
-import { createFakePhone } from '../../dev/services/fake-phone';
 import * as Api from '../../src/Api/generated';
 import { selectRecords } from '../../src/Storage/cached-records';
 import { retryAction } from '../../src/Sync/action-decisions';
-import { getRealServer } from '../support/real-server';
 import { createServerTenant } from '../support/server-tenant';
+import { createServerPhone } from '../support/test-phones';
 import { startPhone } from './simulated-phone';
 import { WriteLog } from './write-log';
 
@@ -97,14 +95,9 @@ async function startSimulation() {
   const sessions = [tenant, await tenant.signInColleague()];
   const writeLog = new WriteLog();
   const phones = await Promise.all(
-    sessions.map(({ credentials }) => {
-      const services = createFakePhone({
-        apiUrl: getRealServer().apiUrl,
-        serverAdapter: writeLog.serverAdapter,
-        cardTerminal: new FakeCardTerminal({ presentCard: jest.fn() }),
-      });
-      return startPhone(services, credentials);
-    }),
+    sessions.map(({ credentials }) =>
+      startPhone(createServerPhone(writeLog.serverAdapter), credentials),
+    ),
   );
   return { sessions, phones, writeLog, writesByValue: new Map() };
 }

@@ -1,11 +1,7 @@
 import { getDownloadState } from '../../Storage/downloads';
 import { listMembershipAlerts, type MembershipAlert } from '../../Storage/membership-alerts';
-import {
-  type Attendee,
-  findAttendeeByCode,
-  getAttendee,
-  hasCachedPayment,
-} from '../../Storage/registrations';
+import { type Attendee, findAttendeeByCode, getAttendee } from '../../Storage/registrations';
+import { hasRegistrationTransaction } from '../../Storage/transactions';
 import { buildCheckIn, buildCheckInUndo } from '../action-builders';
 import { downloadRegistrations } from '../event-downloads';
 import type { EventSession } from './event-session';
@@ -122,6 +118,6 @@ export async function getWalkUpResult(
   const isAdmitted =
     attendee.status === 'checked_in' ||
     (attendee.status === 'pending_payment' &&
-      (await hasCachedPayment(session.database, registrationId)));
+      (await hasRegistrationTransaction(session.database, registrationId)));
   return isAdmitted ? buildAdmission(session, attendee) : { kind: 'refused', attendee };
 }
