@@ -42,15 +42,15 @@ test('moves above a keyboard that opens', async () => {
   expect(screen.getByTestId('sheet')).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
 });
 
-test('focuses its input on mount on iOS, and after a delay on Android', async () => {
+test('focuses its input after a delay instead of on mount', async () => {
   await renderRecord();
   const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
 
   await pressButton('Add note');
   await advanceTime(400);
 
-  expect(screen.getByLabelText('Note')).toHaveProp('autoFocus', Platform.OS === 'ios');
-  expect(focusInput).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  expect(screen.getByLabelText('Note')).toHaveProp('autoFocus', false);
+  expect(focusInput).toHaveBeenCalledTimes(1);
 });
 
 describe('when a conflict follows another sheet', () => {

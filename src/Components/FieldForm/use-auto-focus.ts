@@ -1,5 +1,4 @@
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
 
 import { IsInSheetContext } from '../Sheet';
 
@@ -12,7 +11,7 @@ const WINDOW_FOCUS_DELAY_MS = 300;
  */
 export function useAutoFocus(autoFocus: boolean, focusInput: () => void): boolean {
   const isInSheet = useContext(IsInSheetContext);
-  const isDelayed = autoFocus && isInSheet && Platform.OS === 'android';
+  const isDelayed = autoFocus && isInSheet;
   const handleTimeout = useEffectEvent(focusInput);
 
   useEffect(() => {
