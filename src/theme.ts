@@ -38,16 +38,28 @@ export const MIN_TOUCH_SIZE = 48;
 /** Limits the scaling of text that is already large, so that it cannot fill a small screen. */
 export const MAX_HEADLINE_SCALE = 1.4;
 
+const mutedBody = { fontFamily: typefaces.sans, fontSize: 15, color: palette.mutedText };
+const detail = { ...mutedBody, fontSize: 13 };
+
 export const textPresets = StyleSheet.create({
   screenTitle: { fontFamily: typefaces.headline, fontSize: 32, color: palette.screenTitle },
   pushedScreenTitle: { fontFamily: typefaces.headline, fontSize: 24, color: palette.screenTitle },
   sectionTitle: { fontFamily: typefaces.serifBold, fontSize: 22, color: palette.sectionTitle },
   cardTitle: { fontFamily: typefaces.serifBold, fontSize: 20, color: palette.text },
+  messageTitle: {
+    fontFamily: typefaces.serifBold,
+    fontSize: 26,
+    color: palette.text,
+    textAlign: 'center',
+  },
   fieldLabel: { fontFamily: typefaces.serif, fontSize: 16, color: palette.mutedText },
   input: { fontFamily: typefaces.sans, fontSize: 18, color: palette.text },
   body: { fontFamily: typefaces.sans, fontSize: 15, color: palette.text },
   bodyBold: { fontFamily: typefaces.sansBold, fontSize: 15, color: palette.text },
-  detail: { fontFamily: typefaces.sans, fontSize: 13, color: palette.mutedText },
+  mutedBody,
+  message: { ...mutedBody, textAlign: 'center' },
+  detail,
+  caption: { ...detail, textAlign: 'center' },
   error: { fontFamily: typefaces.sans, fontSize: 14, color: palette.error },
   amount: { fontFamily: typefaces.sansBold, fontSize: 26, color: palette.text },
   largeAmount: { fontFamily: typefaces.sansBold, fontSize: 48, color: palette.text },

@@ -62,11 +62,9 @@ export function SignInScreen(): ReactElement {
       <ScrollBody contentStyle={styles.content}>
         {!isKeyboardVisible && <Brand />}
         <FieldForm form={form} fields={fields} onSubmit={submitForm} />
-        <ErrorText message={errorMessage} style={styles.centered} />
+        <ErrorText message={errorMessage} style={styles.error} />
         <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
-        <Text style={[textPresets.detail, styles.centered]}>
-          Use the password for your membership system.
-        </Text>
+        <Text style={textPresets.caption}>Use the password for your membership system.</Text>
       </ScrollBody>
     </Screen>
   );
@@ -96,5 +94,5 @@ const styles = StyleSheet.create({
     fontSize: 19,
     textAlign: 'center',
   },
-  centered: { textAlign: 'center' },
+  error: { textAlign: 'center' },
 });

@@ -20,7 +20,7 @@ import { useGetRecentContactsQuery } from '../State/contact-endpoints';
 import { useDownloadEventsQuery, useSyncNowMutation } from '../State/download-endpoints';
 import { useGetEventsQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
-import { selectTenant } from '../State/session-slice';
+import { selectTenant, selectPaymentsEnabled } from '../State/session-slice';
 import { selectSyncStatus } from '../State/sync-slice';
 import { useGetTasksQuery } from '../State/task-endpoints';
 import { useSetTaskDone } from '../State/use-set-task-done';
@@ -31,6 +31,7 @@ const MAX_TASK_COUNT = 3;
 export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactElement {
   const today = useToday();
   const tenant = useAppSelector(selectTenant);
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const syncStatus = useAppSelector(selectSyncStatus);
   const hasSynced = syncStatus.lastSyncedAt !== null;
   const events = useGetEventsQuery();
@@ -95,7 +96,7 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
     label: 'New contact',
     onPress: () => navigation.navigate('ContactForm', {}),
   };
-  const quickSale = tenant?.paymentsEnabled
+  const quickSale = paymentsEnabled
     ? { label: 'Quick sale', onPress: () => navigation.navigate('PaymentAmount', { kind: 'sale' }) }
     : undefined;
   const hasRows = sections.some(section => section.length > 0);
@@ -132,7 +133,9 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
         sections={sections}
         header={
           <View style={styles.header}>
-            <Text style={styles.subtitle}>{joinDetails(tenant?.name, formatLongDate(today))}</Text>
+            <Text style={textPresets.caption}>
+              {joinDetails(tenant?.name, formatLongDate(today))}
+            </Text>
             {(hasRows || !hasSynced) && (
               <ButtonRow>
                 <Button {...newContact} kind="outline" icon="account-plus" />
@@ -156,5 +159,4 @@ export function HomeScreen({ navigation }: TabStackScreenProps<'Home'>): ReactEl
 
 const styles = StyleSheet.create({
   header: { gap: spacing.inset, paddingBottom: spacing.tight },
-  subtitle: { ...textPresets.detail, textAlign: 'center' },
 });

@@ -11,7 +11,7 @@ import type { TabStackScreenProps } from '../route-params';
 import { useGetContactRecordQuery, useRecordContactViewMutation } from '../State/contact-endpoints';
 import { useDownloadContactRecordQuery } from '../State/download-endpoints';
 import { useAppSelector } from '../State/hooks';
-import { useGetPendingActionsQuery, useResolveConflictMutation } from '../State/queue-endpoints';
+import { useResolveConflictMutation, useGetConflictedEditQuery } from '../State/queue-endpoints';
 import { selectIsOnline } from '../State/sync-slice';
 import type { ContactRecord } from '../Storage/contact-record';
 import { ContactSummary } from './ContactSummary';
@@ -87,9 +87,7 @@ function RecordList({ record, hasDownloadFailed, onRefresh }: RecordListProps): 
   const onAddNote = useCallback(() => setIsComposingNote(true), []);
   const sections = useHistorySections({ record, hasDownloadFailed, onAddNote });
 
-  const conflictedEdit = useGetPendingActionsQuery().data?.find(
-    action => action.status === 'conflict' && action.contactId === record.contact.id,
-  );
+  const conflictedEdit = useGetConflictedEditQuery(record.contact.id).data ?? undefined;
   const [postponedEditId, setPostponedEditId] = useState<string>();
   const [resolveConflict] = useResolveConflictMutation();
 

@@ -8,7 +8,7 @@ import { Chevron, RowCard } from '../Components/RowCard';
 import { getDistinctCompany } from '../Formatting/names';
 import type { TabStackScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import type { ContactRecord } from '../Storage/contact-record';
 import { palette, spacing, textPresets, typefaces, MAX_HEADLINE_SCALE } from '../theme';
 import { BalanceCard, OrganizationCard } from './contact-cards';
@@ -24,7 +24,7 @@ interface ContactSummaryProps {
 /** The part of the contact's record above its notes, tasks and payments. */
 export function ContactSummary({ record, onReviewConflict }: ContactSummaryProps): ReactElement {
   const navigation = useNavigation<TabStackScreenProps<'ContactDetail'>['navigation']>();
-  const tenant = useAppSelector(selectTenant);
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const { contact, organization, invoices } = record;
   const company = getDistinctCompany(contact);
 
@@ -55,7 +55,7 @@ export function ContactSummary({ record, onReviewConflict }: ContactSummaryProps
       <BalanceCard
         balanceCents={contact.balanceCents}
         invoices={invoices}
-        arePaymentsEnabled={tenant?.paymentsEnabled ?? false}
+        paymentsEnabled={paymentsEnabled}
         onTakePayment={() =>
           navigation.navigate('PaymentAmount', { kind: 'sale', contactId: contact.id })
         }

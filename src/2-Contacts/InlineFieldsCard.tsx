@@ -74,7 +74,7 @@ function FieldValue({ label, value, onEdit }: FieldValueProps): ReactElement {
     <View style={styles.row}>
       <View style={styles.text}>
         <Text style={textPresets.detail}>{label}</Text>
-        <Text selectable style={value ? textPresets.body : styles.emptyValue}>
+        <Text selectable style={value ? textPresets.body : textPresets.mutedBody}>
           {value || 'Not set'}
         </Text>
       </View>
@@ -135,7 +135,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: 2, paddingVertical: spacing.gap },
-  emptyValue: { ...textPresets.body, color: palette.mutedText },
   pencil: { width: MIN_TOUCH_SIZE, marginRight: -spacing.inset },
   editor: { paddingBottom: spacing.tight },
 });

@@ -20,7 +20,7 @@ import { palette, spacing, textPresets } from '../theme';
 interface BalanceCardProps {
   balanceCents: number;
   invoices: Invoice[];
-  arePaymentsEnabled: boolean;
+  paymentsEnabled: boolean;
   onTakePayment: () => void;
   onPayInvoice: (invoiceId: string) => void;
 }
@@ -28,7 +28,7 @@ interface BalanceCardProps {
 export function BalanceCard({
   balanceCents,
   invoices,
-  arePaymentsEnabled,
+  paymentsEnabled,
   onTakePayment,
   onPayInvoice,
 }: BalanceCardProps): ReactElement {
@@ -36,9 +36,7 @@ export function BalanceCard({
     <Card style={styles.card}>
       <SplitRow
         trailing={
-          arePaymentsEnabled && (
-            <Button label="Take payment" kind="outline" onPress={onTakePayment} />
-          )
+          paymentsEnabled && <Button label="Take payment" kind="outline" onPress={onTakePayment} />
         }
       >
         <Text style={textPresets.detail}>Balance</Text>
@@ -49,7 +47,7 @@ export function BalanceCard({
           <CardDivider />
           <SplitRow
             trailing={
-              arePaymentsEnabled && (
+              paymentsEnabled && (
                 <Button
                   label="Pay invoice"
                   accessibleName={`Pay invoice ${invoice.number}`}

@@ -9,7 +9,7 @@ import { useToday } from '../Components/use-today';
 import { formatCount } from '../Formatting/text';
 import type { TabStackScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import { useSetTaskDone } from '../State/use-set-task-done';
 import type { ContactRecord } from '../Storage/contact-record';
 import { NoteCard } from './contact-cards';
@@ -30,7 +30,7 @@ export function useHistorySections({
   onAddNote,
 }: HistoryOptions): ListSection[] {
   const navigation = useNavigation<TabStackScreenProps<'ContactDetail'>['navigation']>();
-  const arePaymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled;
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const today = useToday();
   const setTaskDone = useSetTaskDone();
   const [showsAllNotes, setShowsAllNotes] = useState(false);
@@ -88,7 +88,7 @@ export function useHistorySections({
           <TransactionCard
             transaction={transaction}
             onPress={
-              arePaymentsEnabled ? () => navigation.navigate('Receipt', { transaction }) : undefined
+              paymentsEnabled ? () => navigation.navigate('Receipt', { transaction }) : undefined
             }
           />
         ),
@@ -99,7 +99,7 @@ export function useHistorySections({
     showsAllNotes,
     hasDownloadFailed,
     onAddNote,
-    arePaymentsEnabled,
+    paymentsEnabled,
     today,
     navigation,
     setTaskDone,

@@ -13,7 +13,7 @@ import { WarningCard } from '../Components/WarningCard';
 import { formatDate, getStartDate } from '../Formatting/dates';
 import type { TabStackScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import type { LocalEvent } from '../Storage/events';
 import type { ResultAttendee } from '../Sync/events/check-in';
 import { spacing } from '../theme';
@@ -44,7 +44,7 @@ function CheckInView({
 }: CheckInScreenProps & { event: LocalEvent }): ReactElement {
   const { eventId, walkUpId } = route.params;
   const openSettingsAction = useOpenSettingsAction();
-  const paymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled ?? false;
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const isKeyboardVisible = useIsKeyboardVisible();
   const today = useToday();
   const camera = useCamera();

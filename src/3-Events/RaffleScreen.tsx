@@ -68,7 +68,7 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
       return (
         <>
           <ActivityIndicator size="large" color={palette.warning} />
-          <Text style={styles.title}>And the winner is…</Text>
+          <Text style={textPresets.messageTitle}>And the winner is…</Text>
         </>
       );
     }
@@ -83,8 +83,10 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
           size={72}
           color={hasNoEntrants ? palette.mutedText : palette.warning}
         />
-        <Text style={styles.title}>{hasNoEntrants ? NO_ENTRANTS_MESSAGE : 'Ready to draw'}</Text>
-        <Text style={styles.message}>
+        <Text style={textPresets.messageTitle}>
+          {hasNoEntrants ? NO_ENTRANTS_MESSAGE : 'Ready to draw'}
+        </Text>
+        <Text style={textPresets.message}>
           {hasEveryoneWon
             ? 'Everyone who is checked in has already won.'
             : 'Attendees are entered when they check in.'}
@@ -106,7 +108,7 @@ function RaffleView({ event, onBack }: { event: LocalEvent; onBack: () => void }
       onBack={onBack}
       footer={
         <>
-          {hasNoEntrants && draw && <Text style={styles.message}>{NO_ENTRANTS_MESSAGE}</Text>}
+          {hasNoEntrants && draw && <Text style={textPresets.message}>{NO_ENTRANTS_MESSAGE}</Text>}
           {/* It stays enabled without entrants, because a draw first syncs and may find some. */}
           <Button
             label={raffle?.winners.length ? 'Draw again' : 'Draw'}
@@ -164,6 +166,4 @@ const styles = StyleSheet.create({
     borderColor: palette.accent,
     overflow: 'hidden',
   },
-  title: { ...textPresets.cardTitle, fontSize: 26, textAlign: 'center' },
-  message: { ...textPresets.body, textAlign: 'center', color: palette.mutedText },
 });

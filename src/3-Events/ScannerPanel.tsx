@@ -23,7 +23,9 @@ export function ScannerPanel({
 }: ScannerPanelProps): ReactElement {
   const { QrScanner } = useServices();
   const isActive = useIsScreenActive();
-  const minHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const { height, fontScale } = useWindowDimensions();
+  // Large text leaves the panel less of the screen, and the result must stay in view.
+  const minHeight = Math.max(MIN_HEIGHT / fontScale, height * WINDOW_HEIGHT_RATIO);
 
   return (
     <View style={[styles.panel, { minHeight }]}>

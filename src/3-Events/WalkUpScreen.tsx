@@ -17,7 +17,7 @@ import { formatContactName } from '../Formatting/names';
 import type { TabStackScreenProps } from '../route-params';
 import { useFindAttendeeByContactQuery } from '../State/event-endpoints';
 import { useAppSelector } from '../State/hooks';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import { selectIsOnline } from '../State/sync-slice';
 import { useContactSearch } from '../State/use-contact-search';
 import type { LocalContact } from '../Storage/contacts';
@@ -47,7 +47,7 @@ function WalkUpForm({
   route,
 }: WalkUpScreenProps & { event: LocalEvent }): ReactElement {
   const { eventId, name = '' } = route.params;
-  const paymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled ?? false;
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const isOnline = useAppSelector(selectIsOnline);
   const form = useForm<WalkUpValues>({ defaultValues: { name, company: '', email: '' } });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;

@@ -51,14 +51,14 @@ export function AmountField({ draft }: { draft: PaymentDraft }): ReactElement {
           style={[styles.input, error && styles.invalidInput]}
         />
       )}
-      <Text style={styles.caption}>{getAmountCaption(subject, value)}</Text>
+      <Text style={textPresets.caption}>{getAmountCaption(subject, value)}</Text>
       <ErrorText message={error?.message} style={styles.error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { alignItems: 'center', gap: spacing.gap, paddingTop: spacing.gap },
+  field: { alignItems: 'center', gap: spacing.gap },
   // The frame is constant: with `selectTextOnFocus`, Android selects the text again on each layout.
   input: {
     ...textPresets.largeAmount,
@@ -71,6 +71,5 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.accent,
   },
   invalidInput: { borderBottomColor: palette.error },
-  caption: { ...textPresets.detail, textAlign: 'center' },
   error: { textAlign: 'center' },
 });

@@ -7,7 +7,7 @@ import type { PaymentOrigin } from '../payment-route-params';
 import type { RootScreenProps } from '../route-params';
 import { useAppSelector } from '../State/hooks';
 import { useGetPaymentSubjectQuery } from '../State/payment-endpoints';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import type { PaymentSubject } from '../Storage/payment-subject';
 import { AmountForm } from './AmountForm';
 import { getNotPayableReason } from './payment-rules';
@@ -64,7 +64,7 @@ interface PaymentStepsProps {
 function PaymentSteps({ subject, title, onClose }: PaymentStepsProps): ReactElement {
   const { flow, step } = usePaymentFlow();
   const draft = usePaymentDraft(subject);
-  const paymentsEnabled = useAppSelector(selectTenant)?.paymentsEnabled;
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
 
   // A payment under way finishes, whatever has since happened to the tenant or the subject.
   if (step !== null) {

@@ -19,7 +19,7 @@ import { formatTender } from '../Formatting/payments';
 import { cleanText, joinSentences } from '../Formatting/text';
 import { useAppSelector } from '../State/hooks';
 import { useSendReceiptMutation } from '../State/payment-endpoints';
-import { selectTenant } from '../State/session-slice';
+import { selectPaymentsEnabled } from '../State/session-slice';
 import { isCardMethod } from '../Sync/payments/reader-state';
 import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
 import { type DetailRow, DetailsCard, LargeAmount } from './payment-cards';
@@ -63,7 +63,7 @@ interface ReceiptViewProps {
 
 export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps): ReactElement {
   // A payment can finish after payments were turned off, and the server then sends no receipt.
-  const canSend = useAppSelector(selectTenant)?.paymentsEnabled;
+  const canSend = useAppSelector(selectPaymentsEnabled);
   const [sendReceipt, sending] = useSendReceiptMutation();
   const form = useForm<ReceiptValues>({
     defaultValues: { email: transaction.receiptEmail ?? transaction.contactEmail ?? '' },
@@ -122,7 +122,7 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
             <Icon name="check-circle" size={72} color={palette.success} />
           )}
           <LargeAmount amountCents={transaction.amountCents} />
-          <Text numberOfLines={3} style={styles.payer}>
+          <Text numberOfLines={3} style={textPresets.message}>
             {describePayer(transaction)}
           </Text>
         </View>
@@ -136,7 +136,6 @@ export function ReceiptView({ transaction, onDone, children }: ReceiptViewProps)
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', paddingBottom: spacing.gap },
-  payer: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
   failedMessage: { ...textPresets.bodyBold, color: palette.error, textAlign: 'center' },
   sentMessage: { ...textPresets.bodyBold, color: palette.success, textAlign: 'center' },
 });

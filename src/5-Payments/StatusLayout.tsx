@@ -7,7 +7,7 @@ import { Screen } from '../Components/Screen';
 import { ScrollBody } from '../Components/ScrollBody';
 import { useAnnouncement } from '../Components/use-announcement';
 import { joinSentences } from '../Formatting/text';
-import { MAX_HEADLINE_SCALE, palette, spacing, textPresets } from '../theme';
+import { MAX_HEADLINE_SCALE, spacing, textPresets } from '../theme';
 import { LargeAmount } from './payment-cards';
 
 /** Below this window height, measured in units of the text size, the ring leaves room for the text. */
@@ -53,7 +53,7 @@ export function StatusLayout({
         </Text>
         {amountCents !== undefined && <LargeAmount amountCents={amountCents} />}
         {message !== undefined && <Text style={styles.message}>{message}</Text>}
-        <Text style={styles.detail}>{detail}</Text>
+        <Text style={textPresets.message}>{detail}</Text>
         {children}
       </ScrollBody>
     </Screen>
@@ -64,5 +64,4 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.inset },
   title: { ...textPresets.screenTitle, marginTop: spacing.gap, textAlign: 'center' },
   message: { ...textPresets.input, textAlign: 'center' },
-  detail: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
 });

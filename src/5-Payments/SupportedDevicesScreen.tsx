@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { Icon } from '../Components/Icon';
 import { RowCard } from '../Components/RowCard';
@@ -47,7 +47,7 @@ export function SupportedDevicesScreen({
           leading={<Icon name="android" />}
         />
         <SectionHeader title="Card readers" />
-        <Text style={styles.note}>A card reader is bought separately, from Stripe.</Text>
+        <Text style={textPresets.mutedBody}>A card reader is bought separately, from Stripe.</Text>
         <RowCard
           title="Stripe Reader M2"
           subtitle="Tap, chip and swipe, over Bluetooth."
@@ -58,12 +58,8 @@ export function SupportedDevicesScreen({
           subtitle="The older model. Tap, chip and swipe, over Bluetooth."
           leading={<Icon name={METHOD_ICONS.reader} />}
         />
-        <Text style={styles.note}>Card payments work in the United States only.</Text>
+        <Text style={textPresets.mutedBody}>Card payments work in the United States only.</Text>
       </ScrollBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { ...textPresets.body, color: palette.mutedText },
-});

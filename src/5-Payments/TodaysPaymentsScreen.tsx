@@ -139,5 +139,5 @@ function DayTotals({ date, transactions, isStale }: DayTotalsProps): ReactElemen
 
 const styles = StyleSheet.create({
   totals: { gap: spacing.tight, paddingVertical: spacing.gap },
-  caption: { ...textPresets.detail, paddingBottom: spacing.gap, textAlign: 'center' },
+  caption: { ...textPresets.caption, paddingBottom: spacing.gap },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { Card, CardDivider } from '../Components/Card';
 import { formatCents } from '../Formatting/money';
-import { palette, spacing, textPresets } from '../theme';
+import { spacing, textPresets } from '../theme';
 
 /** It does not scale with the text size, so that the largest amount fits the narrowest phone. */
 export function LargeAmount({ amountCents }: { amountCents: number }): ReactElement {
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.page,
     paddingVertical: spacing.gap,
   },
-  detailLabel: { ...textPresets.body, flexShrink: 1, color: palette.mutedText },
+  detailLabel: { ...textPresets.mutedBody, flexShrink: 1 },
   detailValue: { ...textPresets.body, flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -19,7 +19,7 @@ import {
   useTodaysPaymentsSummary,
 } from '../State/payment-summaries';
 import { useGetQueueCountsQuery } from '../State/queue-endpoints';
-import { selectStaffUser, selectTenant } from '../State/session-slice';
+import { selectStaffUser, selectTenant, selectPaymentsEnabled } from '../State/session-slice';
 import { selectSyncStatus } from '../State/sync-slice';
 import { spacing, textPresets } from '../theme';
 import { SignOutButton } from './SignOutButton';
@@ -30,6 +30,7 @@ type ScreenProps = TabStackScreenProps<'More'>;
 export function MoreScreen({ navigation }: ScreenProps): ReactElement {
   const { deviceInfo } = useServices();
   const tenant = useAppSelector(selectTenant);
+  const paymentsEnabled = useAppSelector(selectPaymentsEnabled);
   const staffUser = useAppSelector(selectStaffUser);
   const { lastSyncedAt } = useAppSelector(selectSyncStatus);
   const { pendingCount = 0, attentionCount = 0 } = useGetQueueCountsQuery().data ?? {};
@@ -44,7 +45,7 @@ export function MoreScreen({ navigation }: ScreenProps): ReactElement {
             leading={<Avatar name={staffUser.displayName} />}
           />
         )}
-        {tenant?.paymentsEnabled && <PaymentLinks navigation={navigation} />}
+        {paymentsEnabled && <PaymentLinks navigation={navigation} />}
         <View>
           <SectionHeader title="This phone" />
           <RowCard
@@ -60,7 +61,7 @@ export function MoreScreen({ navigation }: ScreenProps): ReactElement {
           />
         </View>
         <View style={styles.footer}>
-          <Text style={styles.version}>{`Lapel ${deviceInfo.appVersion}`}</Text>
+          <Text style={textPresets.caption}>{`Lapel ${deviceInfo.appVersion}`}</Text>
           <SignOutButton pendingCount={pendingCount} />
         </View>
       </ScrollBody>
@@ -114,5 +115,4 @@ function LinkCard({ icon, ...rowProps }: LinkCardProps): ReactElement {
 const styles = StyleSheet.create({
   links: { gap: spacing.gap },
   footer: { gap: spacing.gap, marginTop: 'auto', paddingTop: spacing.page },
-  version: { ...textPresets.detail, textAlign: 'center' },
 });

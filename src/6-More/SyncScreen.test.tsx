@@ -131,3 +131,17 @@ describe('a flagged action', () => {
     expect(tenant.records.notes).toEqual([]);
   });
 });
+
+test('uploads every flagged action on "Retry all"', async () => {
+  const { phone, tenant } = await renderRecord();
+  phone.network.injectFault('POST /notes', { status: 500 }, 10);
+  await addNote('Wants a decal');
+  await addNote('Moving in April');
+  await advanceTime(120_000);
+  await openSync();
+
+  await pressButton('Retry all 2');
+
+  await screen.findByText('No changes waiting');
+  expect(tenant.records.notes).toHaveLength(2);
+});

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { Button } from '../Components/Button';
 import { ConfirmSheet } from '../Components/ConfirmSheet';
@@ -9,7 +10,7 @@ import { EmptyState, QueryFallback } from '../Components/screen-states';
 import { createSection } from '../Components/SectionedList/list-sections';
 import { SectionedList } from '../Components/SectionedList/SectionedList';
 import { showSaveFailure, showToast } from '../Components/toasts';
-import { formatCount } from '../Formatting/text';
+import { formatCount, formatNumber } from '../Formatting/text';
 import type { TabStackScreenProps } from '../route-params';
 import { useSyncNowMutation } from '../State/download-endpoints';
 import { useAppSelector } from '../State/hooks';
@@ -28,7 +29,8 @@ import { ActionCard, describeLastSync, NoticeCard } from './sync-cards';
 
 export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactElement {
   const { lastSyncedAt } = useAppSelector(selectSyncStatus);
-  const actionsQuery = useGetPendingActionsQuery();
+  // Left open in another tab, the screen would otherwise read the whole queue on each scan.
+  const actionsQuery = useGetPendingActionsQuery(undefined, { skip: !useIsFocused() });
   const actions = actionsQuery.data;
   const notices = useGetNoticesQuery().data;
   const [retryAction] = useRetryActionMutation();
@@ -38,6 +40,7 @@ export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactEl
   const [discardedActionId, setDiscardedActionId] = useState<string | null>(null);
   const reviewedAction = actions?.find(({ id }) => id === reviewedActionId);
   const discardedAction = actions?.find(({ id }) => id === discardedActionId);
+  const flaggedActions = actions?.filter(({ status }) => status === 'flagged') ?? [];
 
   const sections = useMemo(() => {
     function renderAction(action: PendingActionSummary): ReactElement {
@@ -74,11 +77,26 @@ export function SyncScreen({ navigation }: TabStackScreenProps<'Sync'>): ReactEl
     ];
   }, [actions, notices, retryAction, dismissNotice]);
 
+  function retryFlaggedActions(): void {
+    Promise.all(flaggedActions.map(({ id }) => retryAction(id).unwrap())).catch(showSaveFailure);
+  }
+
   return (
     <Screen title="Sync" onBack={() => navigation.goBack()} footer={<SyncNowButton />}>
       <SectionedList
         sections={sections}
-        header={<Text style={styles.lastSync}>{describeLastSync(lastSyncedAt)}</Text>}
+        header={
+          <View style={styles.header}>
+            <Text style={textPresets.caption}>{describeLastSync(lastSyncedAt)}</Text>
+            {flaggedActions.length > 1 && (
+              <Button
+                label={`Retry all ${formatNumber(flaggedActions.length)}`}
+                kind="outline"
+                onPress={retryFlaggedActions}
+              />
+            )}
+          </View>
+        }
         emptyState={
           actions ? (
             <EmptyState
@@ -144,5 +162,5 @@ function DiscardActionSheet({ action, onClose }: DiscardActionSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  lastSync: { ...textPresets.detail, paddingBottom: spacing.inset, textAlign: 'center' },
+  header: { gap: spacing.inset, paddingBottom: spacing.inset },
 });

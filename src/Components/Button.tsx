@@ -9,7 +9,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { MIN_TOUCH_SIZE, palette, radii, spacing, statePresets, textPresets } from '../theme';
+import {
+  MIN_TOUCH_SIZE,
+  palette,
+  radii,
+  spacing,
+  statePresets,
+  textPresets,
+  MAX_HEADLINE_SCALE,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 
 interface ButtonProps {
@@ -59,7 +67,12 @@ export function Button({
       {isBusy && <ActivityIndicator color={iconColor} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={iconColor} />}
       <View style={styles.lines}>
-        <Text style={[labelStyle, styles.line]}>{label}</Text>
+        <Text
+          maxFontSizeMultiplier={kind === 'primary' ? MAX_HEADLINE_SCALE : undefined}
+          style={[labelStyle, styles.line]}
+        >
+          {label}
+        </Text>
         {secondLine !== undefined && (
           <Text style={[textPresets.detail, styles.line, { color: labelStyle.color }]}>
             {secondLine}

@@ -34,9 +34,11 @@ export function RadioCard({ isSelected, onSelect, children }: RadioCardProps): R
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.inset,
+    paddingVertical: spacing.gap,
     borderWidth: 1,
     borderColor: palette.card,
   },

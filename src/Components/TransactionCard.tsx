@@ -41,9 +41,12 @@ export const TransactionCard = memo(function TransactionCard({
   const purchase = describePurchase(transaction);
   const tender = formatTender(transaction);
   const payerSubtitle = [
-    joinDetails(contactName && purchase, tender),
+    contactName && purchase,
+    tender,
     joinDetails(formatTime(createdAt), createdByName),
-  ].join('\n');
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <RowCard

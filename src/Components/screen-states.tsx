@@ -26,10 +26,14 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {icon && <IconRing icon={icon} />}
-      <Text role="heading" maxFontSizeMultiplier={MAX_HEADLINE_SCALE} style={styles.title}>
+      <Text
+        role="heading"
+        maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+        style={textPresets.messageTitle}
+      >
         {title}
       </Text>
-      {message !== undefined && <Text style={styles.message}>{message}</Text>}
+      {message !== undefined && <Text style={textPresets.message}>{message}</Text>}
       {action && <Button {...action} style={styles.button} />}
       {secondaryAction && <Button {...secondaryAction} kind="outline" style={styles.button} />}
     </View>
@@ -117,7 +121,5 @@ const styles = StyleSheet.create({
     gap: spacing.inset,
     padding: spacing.section,
   },
-  title: { ...textPresets.cardTitle, fontSize: 26, textAlign: 'center' },
-  message: { ...textPresets.body, color: palette.mutedText, textAlign: 'center' },
   button: { minWidth: 240, marginTop: spacing.tight },
 });
