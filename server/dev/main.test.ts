@@ -41,14 +41,12 @@ test('accepts every login that it prints', async () => {
   const [apiUrl] = stdout.match(/http:\S+/);
 
   const responses = await Promise.all(
-    stdout
-      .match(/\S+@\S+/g)
-      .map(username =>
-        fetch(`${apiUrl}/auth/login`, {
-          method: 'POST',
-          body: JSON.stringify({ username, password: DEV_PASSWORD }),
-        }),
-      ),
+    stdout.match(/\S+@\S+/g).map(username =>
+      fetch(`${apiUrl}/auth/login`, {
+        method: 'POST',
+        body: JSON.stringify({ username, password: DEV_PASSWORD }),
+      }),
+    ),
   );
 
   expect(responses.map(response => response.status)).toEqual([200, 200, 200, 200]);

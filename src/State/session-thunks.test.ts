@@ -7,6 +7,7 @@ import {
   startPhoneWithContact,
 } from '../../tests/sync/simulated-phone';
 import { openUserDatabase } from '../Storage/database';
+import { storeRecords } from '../Sync/cache-updates';
 
 jest.useFakeTimers();
 
@@ -149,6 +150,16 @@ describe('sign-out', () => {
     await phone.signOut();
 
     expect(await listNonEmptyTables(phone, tenant.staffUser)).toEqual(['pending_actions']);
+  });
+
+  test('rejects a cache write that starts while the cache is being cleared', async () => {
+    const { phone, contact } = await startPhoneWithContact();
+    const signOut = phone.signOut();
+
+    const write = storeRecords(phone.session, { contacts: [contact] });
+
+    await expect(write).rejects.toThrow('The session ended');
+    await signOut;
   });
 
   test('removes member data from the store', async () => {

@@ -45,3 +45,13 @@ test('the server decides a scan that follows a flagged check-in', async () => {
 
   expect(await scanCode(phone, event, 'B')).toMatchObject({ kind: 'refused' });
 });
+
+test('an unknown code does not wait for a refresh after a scan has missed its deadline', async () => {
+  const { phone, event } = await startPhoneAtEvent(TICKETS);
+  phone.network.setCondition('hanging');
+  await getValueAfter(scanCode(phone, event, 'A'), 1000);
+
+  expect(await getValueAfter(scanCode(phone, event, 'X'), 0)).toMatchObject({
+    kind: 'unknownCode',
+  });
+});

@@ -1,6 +1,7 @@
 import { readRaffle } from '../../src/Storage/raffle-draws';
-import { downloadRegistrations } from '../../src/Sync/event-downloads';
+import { downloadEvents, downloadRegistrations } from '../../src/Sync/event-downloads';
 import { checkInById, undoCheckIn } from '../../src/Sync/events/check-in';
+import { drawWinner } from '../../src/Sync/events/raffle';
 import {
   buildEventWalkUp,
   freezeTimers,
@@ -64,4 +65,28 @@ describe.each(['drop-request', 'lose-response'])('while uploads fail with %s', f
     expect(await phone.readPendingActions()).toEqual([]);
     expect(pendingState).toEqual(await readEventState(setup));
   });
+});
+
+test("a queued draw leaves its winner's queued check-in unchanged", async () => {
+  const setup = await startPhoneAtEvent([{}]);
+  const { phone, event, registrations } = setup;
+  phone.network.setCondition('offline');
+  await checkInById(phone.session, registrations[0].id);
+  const expectedState = await readEventState(setup);
+
+  await drawWinner(phone.session, { eventId: event.id, excludePreviousWinners: false });
+
+  expect(await readEventState(setup)).toEqual(expectedState);
+});
+
+test('a queued check-in whose registration is not cached is not counted as a walk-up', async () => {
+  const { phone, event, tenant, registrations } = await startPhoneAtEvent([{}]);
+  phone.network.injectFault(/registrations/, 'drop-request', Infinity);
+  await checkInById(phone.session, registrations[0].id);
+  await phone.signOut();
+  await phone.signIn(tenant.credentials);
+
+  await downloadEvents(phone.session);
+
+  expect(await readCounts(phone, event)).toMatchObject({ registeredCount: 1 });
 });
