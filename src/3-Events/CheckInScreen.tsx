@@ -112,7 +112,7 @@ function CheckInView({
       }
     >
       {!isKeyboardVisible && (
-        <ScrollView {...PANEL_PROPS}>
+        <ScrollView {...PANEL_PROPS} style={[styles.panel, hasScanner && styles.panelWithScanner]}>
           <CheckInCounter event={event} onWalkUp={openWalkUp} />
           {getStartDate(event) > today && (
             <WarningCard
@@ -155,7 +155,9 @@ function CheckInView({
       </View>
       {/* Below the list, a new result cannot move a row that is about to be tapped. */}
       {resultCard && (isKeyboardVisible || !hasScanner) && (
-        <ScrollView {...PANEL_PROPS}>{resultCard}</ScrollView>
+        <ScrollView {...PANEL_PROPS} style={styles.panel}>
+          {resultCard}
+        </ScrollView>
       )}
     </Screen>
   );
@@ -163,7 +165,10 @@ function CheckInView({
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
+  // The scanner fills the rest of this height, so its result stays in view when a banner appears.
+  panelWithScanner: { minHeight: '56%' },
   panelContent: {
+    flexGrow: 1,
     gap: spacing.gap,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.tight,
@@ -174,7 +179,6 @@ const styles = StyleSheet.create({
 
 /** A panel takes its content's height, and scrolls when large text would leave the list none. */
 const PANEL_PROPS = {
-  style: styles.panel,
   contentContainerStyle: styles.panelContent,
   alwaysBounceVertical: false,
   keyboardShouldPersistTaps: 'handled',

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { useServices } from '../Services/app-services';
 import type { QrScannerProps } from '../Services/device-services';
 import { palette, radii, spacing, textPresets } from '../theme';
 import { useIsScreenActive } from './use-is-screen-active';
-
-const WINDOW_HEIGHT_RATIO = 0.3;
-/** Leaves some of the camera image in view above a result with a membership alert. */
-const MIN_HEIGHT = 224;
 
 interface ScannerPanelProps extends Omit<QrScannerProps, 'isActive'> {
   hasPermission: boolean;
@@ -23,12 +19,9 @@ export function ScannerPanel({
 }: ScannerPanelProps): ReactElement {
   const { QrScanner } = useServices();
   const isActive = useIsScreenActive();
-  const { height, fontScale } = useWindowDimensions();
-  // Large text leaves the panel less of the screen, and the result must stay in view.
-  const minHeight = Math.max(MIN_HEIGHT / fontScale, height * WINDOW_HEIGHT_RATIO);
 
   return (
-    <View style={[styles.panel, { minHeight }]}>
+    <View style={styles.panel}>
       {hasPermission && <QrScanner isActive={isActive} {...scannerProps} />}
       <Viewfinder />
       {resultCard ?? <Text style={styles.hint}>Point the camera at a ticket</Text>}
@@ -51,6 +44,8 @@ function Viewfinder(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
+    minHeight: 140,
     padding: spacing.gap,
     borderRadius: radii.card,
     overflow: 'hidden',

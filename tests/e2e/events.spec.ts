@@ -97,3 +97,22 @@ test('check 11: three draws give three distinct winners, then no eligible attend
   expect(winnerNames.toSorted()).toEqual(attendeeNames);
   await expect(app.getText('No eligible attendees')).toBeVisible();
 });
+
+test('an offline scan result is fully visible on a small screen with large text', async ({
+  app,
+}) => {
+  const tenant = await createServerTenant();
+  const event = await addUpcomingEvent(tenant, [
+    { name: 'Grace Kim', qrCode: 'T1', status: 'cancelled' },
+  ]);
+  await app.getControl('Screen size').selectOption('360x640');
+  await app.getControl('Text size').selectOption('200');
+  await app.signIn(tenant.credentials);
+  await app.openEvent(event.name);
+  await expect(app.getText('Grace Kim')).toBeVisible();
+  await app.getControl('Network').selectOption('offline');
+
+  await app.scanCode('T1');
+
+  await expect(app.page.getByTestId('check-in-result')).toBeInViewport({ ratio: 1 });
+});
